@@ -1,0 +1,31 @@
+import type { CalendarEvent } from '../calendar/calendar.ts';
+
+/** A rectangle on a page, in shares (0 to 1) of its width and height. Pages count from 0. */
+export interface PageArea {
+  page: number;
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+export interface ReadEvent extends CalendarEvent {
+  /** 0 to 1. An iCalendar file's events have 1. */
+  confidence: number;
+  /** One of the reading's districts. Without it, the event is for everyone. */
+  district?: string;
+  /** Where on the page it stands. */
+  area?: PageArea;
+}
+
+/** Everything found in a calendar file, before the resident has chosen anything. */
+export interface Reading {
+  events: ReadEvent[];
+  /** As printed: "Tour 1", "A1", "Biotonne 2". */
+  districts: string[];
+  /** Entries that could not be used. */
+  skipped: number;
+}
+
+/** Review shows less certain dates first and flags them. */
+export const FLAGGED_BELOW = 0.6;
