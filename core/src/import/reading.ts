@@ -29,3 +29,24 @@ export interface Reading {
 
 /** Review shows less certain dates first and flags them. */
 export const FLAGGED_BELOW = 0.6;
+
+/** A colour, icon or code that stands on some days and that the page does not explain. */
+export interface UnknownMark {
+  id: string;
+  /** Its letters, if it has any. */
+  text: string;
+  /** `#rrggbb` */
+  colour: string;
+  /** One example, to show with "What is this?". */
+  area: PageArea;
+  dates: Omit<ReadEvent, 'bin' | 'category'>[];
+}
+
+/** The reading of a PDF or of photos. */
+export interface DocumentReading extends Reading {
+  unknownMarks: UnknownMark[];
+  /** What the pages leave open. Ask for it and read again: until then their dates are left out. */
+  missing: ('year' | 'month')[];
+  /** All pages of the files, also those that were not read. */
+  pageCount: number;
+}
