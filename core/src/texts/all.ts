@@ -8,3 +8,4 @@ export * from './account.ts';
 export * from './feed.ts';
 export * from './mail.ts';
 export * from './scan.ts';
+export * from './ical.ts';
