@@ -1,6 +1,9 @@
 // The one place where the server's parts are chosen and put together.
 import type { Clock } from '@waste/core/days/berlin';
+import { sql } from 'kysely';
+import { openDatabase, type OpenDatabase } from './database/open.ts';
 import { createApi, type Api } from './http/api.ts';
+import { migrations } from './migrations.ts';
 import { clockOf, type Settings } from './settings.ts';
 import { webRoutes } from './web/routes.ts';
 
@@ -9,12 +12,21 @@ export interface Parts {
   clock: Clock;
 }
 
-/** Closing the result closes everything that was opened for it. */
-export async function buildServer(settings: Settings, parts: Partial<Parts> = {}): Promise<Api> {
-  const { clock = clockOf(settings) } = parts;
-  const api = createApi();
+export interface Server extends Omit<OpenDatabase, 'close'> {
+  /** Closing it closes everything that was opened for it. */
+  api: Api;
+}
 
-  api.get('/health', () => ({ status: 'ok', time: clock() }));
+export async function buildServer(settings: Settings, parts: Partial<Parts> = {}): Promise<Server> {
+  const { clock = clockOf(settings) } = parts;
+  const { database, jobs, close } = await openDatabase(settings, migrations);
+  const api = createApi();
+  api.addHook('onClose', close);
+
+  api.get('/health', async () => {
+    await sql`select 1`.execute(database);
+    return { status: 'ok', time: clock() };
+  });
   await webRoutes(api, settings);
-  return api;
+  return { api, database, jobs };
 }

@@ -3,7 +3,7 @@ import type { Settings } from '../settings.ts';
 import type { Outcome } from './output.ts';
 
 export async function serve(settings: Settings): Promise<Outcome> {
-  const server = await buildServer(settings);
+  const { api: server } = await buildServer(settings);
   const url = await server
     .listen({ host: settings.HOST, port: settings.PORT })
     .catch(async (error: unknown) => {

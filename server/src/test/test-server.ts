@@ -1,22 +1,23 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { buildServer } from '../server.ts';
+import { buildServer, type Parts } from '../server.ts';
 import { readSettings } from '../settings.ts';
+import { createTestDatabase } from './test-database.ts';
 
-/** The real server on a free port, with data of its own. Provider requests go nowhere unless a test says where. */
-export async function startTestServer(environment = {}, parts = {}) {
-  const dataDir = mkdtempSync(join(tmpdir(), 'waste-test-'));
+/**
+ * The real server on a free port. Provider requests go nowhere unless a test says where. It has a database of its
+ * own, unless `environment` names one, as for a restart or a second copy.
+ */
+export async function startTestServer(environment: NodeJS.ProcessEnv = {}, parts: Partial<Parts> = {}) {
+  const own = environment.DATABASE_URL || environment.WASTE_DATA_DIR ? undefined : await createTestDatabase();
   const settings = readSettings({
-    WASTE_DATA_DIR: dataDir,
     WASTE_UPSTREAM: 'http://127.0.0.1:9',
     ...environment,
+    ...own?.environment,
   });
-  const api = await buildServer(settings, parts);
+  const { api, database, jobs } = await buildServer(settings, parts);
   const url = await api.listen({ host: '127.0.0.1', port: 0 });
   const stop = async () => {
     await api.close();
-    rmSync(dataDir, { recursive: true, force: true });
+    await own?.drop();
   };
-  return { api, url, settings, stop };
+  return { api, database, jobs, url, settings, stop };
 }
