@@ -59,3 +59,7 @@ export function enqueue(sync: SyncState, changes: Change[]): SyncState {
 /** Every edit on the device passes through here. Without an account nothing is queued. */
 export const recordLocalChanges = (sync: SyncState | null, changes: Change[]): SyncState | null =>
   sync && enqueue(sync, changes);
+
+/** Where e-mail reminders go. They go on while a session is expired. */
+export const reminderEmail = (sync: SyncState | null): string | null =>
+  sync && sync.session !== 'ended' ? sync.email : null;
