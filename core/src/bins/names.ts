@@ -1,26 +1,20 @@
-import { fold } from '../text/fold.ts';
+import { plainText } from '../text/plain.ts';
 import type { Category } from './category.ts';
+import { readTitle } from './title.ts';
+import { categoryOfKind, meaningOf } from './vocabulary.ts';
 
 export interface NamedBin {
   name: string;
   category: Category;
 }
 
-const KEYWORDS: [RegExp, Category][] = [
-  [/rest|hausmuell/, 'residual'],
-  [/bio|gruen|baum/, 'organic'],
-  [/papier|blau/, 'paper'],
-  [/gelb|wertstoff|verpackung/, 'packaging'],
-  [/glas/, 'glass'],
-  [/sperr/, 'bulky'],
-  [/schadstoff|problem/, 'hazardous'],
-];
-
 /** The category of one bin's name. */
 export const categoryOf = (name: string): Category =>
-  KEYWORDS.find(([pattern]) => pattern.test(fold(name)))?.[1] ?? 'other';
+  categoryOfKind(meaningOf(plainText(name))?.kind ?? 'other');
 
 /** The bins that a title names, each with a clean name. A notice names none. */
-export const binsInTitle = (title: string): NamedBin[] => [
-  { name: title.trim(), category: categoryOf(title) },
-];
+export const binsInTitle = (title: string): NamedBin[] =>
+  readTitle(title).bins.map(({ name, category, district }) => ({
+    name: district ? `${name} (${district})` : name,
+    category,
+  }));
