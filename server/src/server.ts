@@ -1,15 +1,25 @@
 // The one place where the server's parts are chosen and put together.
 import type { Clock } from '@waste/core/days/berlin';
-import { sql } from 'kysely';
 import { openDatabase, type OpenDatabase } from './database/open.ts';
 import { createApi, type Api } from './http/api.ts';
+import { healthRoute } from './http/health.ts';
+import { openApiRoute } from './http/openapi.ts';
+import { limitRates } from './http/rate-limit.ts';
+import type { CalendarReader } from './imports/calendar-reader.ts';
+import { localReader } from './imports/local-reader.ts';
+import { importRoutes } from './imports/routes.ts';
 import { migrations } from './migrations.ts';
+import { localGateway, type PurchaseGateway } from './purchases/gateway.ts';
+import { purchaseRoutes } from './purchases/routes.ts';
 import { clockOf, type Settings } from './settings.ts';
+import { legalRoute } from './web/legal.ts';
 import { webRoutes } from './web/routes.ts';
 
 /** What can be swapped for another implementation. */
 export interface Parts {
   clock: Clock;
+  reader: CalendarReader;
+  gateway: PurchaseGateway;
 }
 
 export interface Server extends Omit<OpenDatabase, 'close'> {
@@ -17,16 +27,41 @@ export interface Server extends Omit<OpenDatabase, 'close'> {
   api: Api;
 }
 
-export async function buildServer(settings: Settings, parts: Partial<Parts> = {}): Promise<Server> {
-  const { clock = clockOf(settings) } = parts;
-  const { database, jobs, close } = await openDatabase(settings, migrations);
-  const api = createApi();
-  api.addHook('onClose', close);
+async function addFeatures(
+  { api, database, jobs }: Server,
+  settings: Settings,
+  parts: Partial<Parts>,
+): Promise<void> {
+  const { clock = clockOf(settings), reader = localReader(), gateway = localGateway } = parts;
 
-  api.get('/health', async () => {
-    await sql`select 1`.execute(database);
-    return { status: 'ok', time: clock() };
-  });
+  // The web app's files come first, which leaves them without a rate limit.
   await webRoutes(api, settings);
-  return { api, database, jobs };
+  await limitRates(api, database, settings);
+  await openApiRoute(api);
+  healthRoute(api, database);
+  legalRoute(api, settings);
+
+  const shop = { database, gateway, priceCents: settings.WASTE_PRICE_CENTS };
+  purchaseRoutes(api, shop);
+  await importRoutes(api, jobs, {
+    ...shop,
+    reader,
+    clock,
+    pageSeconds: settings.WASTE_PAGE_SECONDS,
+    mostStoredBytes: settings.WASTE_UPLOADS_MB * 1024 * 1024,
+  });
+}
+
+export async function buildServer(settings: Settings, parts: Partial<Parts> = {}): Promise<Server> {
+  const api = createApi(settings);
+  const { database, jobs, close } = await openDatabase(settings, migrations);
+  api.addHook('onClose', close);
+  const server = { api, database, jobs };
+  try {
+    await addFeatures(server, settings, parts);
+  } catch (error) {
+    await close();
+    throw error;
+  }
+  return server;
 }

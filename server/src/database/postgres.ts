@@ -1,11 +1,23 @@
+import { Socket } from 'node:net';
 import { PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { PARSERS, type Driver } from './database.ts';
 
 const CONNECT_TIMEOUT_MS = 5_000;
+const SILENCE_TIMEOUT_MS = 60_000;
+
+/** A server that vanishes without closing its connections would otherwise hold the whole pool. */
+function impatientSocket(): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(SILENCE_TIMEOUT_MS, () => socket.destroy());
+}
 
 export function postgresDriver(connectionString: string): Driver {
-  const connection = { connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
+  const connection = {
+    connectionString,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    stream: impatientSocket,
+  };
   const pool = new pg.Pool({
     ...connection,
     max: 10,

@@ -1,5 +1,7 @@
 import type { ErrorBody } from '@waste/core/api/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isDiskFull, isOutage } from '../database/faults.ts';
+import { logFault } from '../log.ts';
 
 /** A refusal that a route answers with. */
 export class ApiError extends Error {
@@ -13,23 +15,29 @@ export class ApiError extends Error {
   }
 }
 
+export const notFound = (): ApiError => new ApiError(404, 'not-found', 'There is nothing at this path.');
+
 const CODES: Record<number, string> = { 404: 'not-found', 413: 'too-large', 429: 'too-many-requests' };
+
+function refusalFor(error: FastifyError, request: FastifyRequest): ApiError {
+  const { statusCode = 500 } = error;
+  if (statusCode < 500)
+    return new ApiError(statusCode, CODES[statusCode] ?? 'invalid-request', error.message);
+  // The URL may hold a token; the route's pattern does not.
+  logFault(`${request.method} ${request.routeOptions.url}`, error);
+  if (isDiskFull(error))
+    return new ApiError(507, 'storage-full', "The server's disk is full. Nothing was saved.");
+  if (isOutage(error))
+    return new ApiError(503, 'unavailable', 'The database cannot be reached. Try again later.');
+  return new ApiError(500, 'server-error', 'Something went wrong on the server.');
+}
 
 export function answerError(
   error: FastifyError | ApiError,
   request: FastifyRequest,
   reply: FastifyReply,
-): ErrorBody {
-  const status = error.statusCode ?? 500;
-  void reply.status(status);
-  if (error instanceof ApiError) return { error: error.error, message: error.message };
-  if (status < 500) return { error: CODES[status] ?? 'invalid-request', message: error.message };
-  // A message or URL may hold an address or a token; the route's pattern and the stack frames do not.
-  const frames = error.stack?.split('\n').filter((line) => /^\s+at /.test(line)) ?? [];
-  console.error(
-    [`${request.method} ${request.routeOptions.url}: ${error.name} ${error.code ?? ''}`, ...frames].join(
-      '\n',
-    ),
-  );
-  return { error: 'server-error', message: 'Something went wrong on the server.' };
+): void {
+  const refusal = error instanceof ApiError ? error : refusalFor(error, request);
+  const body: ErrorBody = { error: refusal.error, message: refusal.message };
+  void reply.status(refusal.statusCode).type('application/json').send(body);
 }

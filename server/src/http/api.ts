@@ -1,7 +1,10 @@
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, type FastifyTypeProvider } from 'fastify';
-import { ValidationError, type InferType, type ISchema, type Schema } from 'yup';
-import { answerError } from './api-error.ts';
+import type { InferType, ISchema, Schema } from 'yup';
+import type { Settings } from '../settings.ts';
+import { answerError, notFound } from './api-error.ts';
+import { addSecurityHeaders } from './security-headers.ts';
+import { validate } from './validate.ts';
 
 interface YupTypes extends FastifyTypeProvider {
   validator: this['schema'] extends ISchema<unknown> ? InferType<this['schema']> : unknown;
@@ -11,20 +14,24 @@ interface YupTypes extends FastifyTypeProvider {
 export type Api = FastifyInstance<Server, IncomingMessage, ServerResponse, FastifyBaseLogger, YupTypes>;
 
 const BODY_LIMIT_BYTES = 64 * 1024;
+/** Enough for the largest upload on a slow mobile link. */
+const REQUEST_TIMEOUT_MS = 300_000;
 
 /** Requests are not logged: their addresses and bodies are the resident's. */
-export function createApi(): Api {
-  const api = Fastify({ bodyLimit: BODY_LIMIT_BYTES }).withTypeProvider<YupTypes>();
-  api.setValidatorCompiler<Schema>(({ schema }) => (data: unknown) => {
-    try {
-      return { value: schema.validateSync(data, { strict: true }) };
-    } catch (error) {
-      if (!ValidationError.isError(error)) throw error;
-      // yup's own message for a wrong type repeats the whole value.
-      const cause = error.type === 'typeError' ? 'wrong type' : error.message;
-      return { error: new Error(`${error.path || 'request'}: ${cause}`) };
-    }
-  });
+export function createApi(settings: Partial<Settings> = {}): Api {
+  const api = Fastify({
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: settings.WASTE_TRUST_PROXY ?? false,
+    frameworkErrors: answerError,
+  }).withTypeProvider<YupTypes>();
+  api.setValidatorCompiler<Schema>(
+    ({ schema }) =>
+      (data: unknown) =>
+        validate(schema, data),
+  );
   api.setErrorHandler(answerError);
+  api.setNotFoundHandler((request, reply) => answerError(notFound(), request, reply));
+  addSecurityHeaders(api, settings.PUBLIC_URL);
   return api;
 }

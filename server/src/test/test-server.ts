@@ -10,6 +10,7 @@ export async function startTestServer(environment: NodeJS.ProcessEnv = {}, parts
   const own = environment.DATABASE_URL || environment.WASTE_DATA_DIR ? undefined : await createTestDatabase();
   const settings = readSettings({
     WASTE_UPSTREAM: 'http://127.0.0.1:9',
+    WASTE_RATE_LIMITS: 'off',
     ...environment,
     ...own?.environment,
   });

@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import fastifyStatic from '@fastify/static';
-import { ApiError } from '../http/api-error.ts';
+import { notFound } from '../http/api-error.ts';
 import type { Api } from '../http/api.ts';
 import type { Settings } from '../settings.ts';
 
@@ -28,8 +28,7 @@ export async function webRoutes(api: Api, { WASTE_WEB_DIR: root, WASTE_TODAY }: 
       ),
   });
   api.get('/*', (request, reply) => {
-    if (SERVER_PATHS.test(request.url))
-      throw new ApiError(404, 'not-found', 'There is nothing at this path.');
+    if (SERVER_PATHS.test(request.url)) throw notFound();
     return reply.type('text/html; charset=utf-8').header('cache-control', 'no-cache').send(page);
   });
 }
