@@ -2,7 +2,7 @@ import { array, boolean, object, string, type InferType } from 'yup';
 import { secretSchema } from './account.ts';
 import { ACCOUNT_LIMITS } from './sync.ts';
 
-/** `PATCH /api/feed` */
+/** `PUT /api/feed/options` */
 export const feedOptionsSchema = object({
   /** Null is every address, also those added later. */
   addressIds: array(string().required().uuid()).max(ACCOUNT_LIMITS.addresses).defined().nullable(),

@@ -69,7 +69,16 @@ export function applyReply(state: DeviceState, sync: SyncState, reply: SyncReply
     ...sync.sharedIds,
     ...[...taken, ...reply.changes].map(({ addressId }) => addressId),
   ]);
-  const next = { ...sync, cursor: reply.cursor, outbox, sharedIds: [...shared] };
+  const notices = new Map(
+    [...sync.notices, ...reply.notices].map((notice) => [notice.kind + notice.addressId, notice]),
+  );
+  const next = {
+    ...sync,
+    cursor: reply.cursor,
+    outbox,
+    sharedIds: [...shared],
+    notices: [...notices.values()],
+  };
   if (reply.changes.length === 0) return { ...state, sync: next };
 
   const unsent = rebase(

@@ -17,6 +17,7 @@ const freshLink = ({ accountId, email }: Account, lastSequence: number): SyncSta
   lastSequence,
   outbox: [],
   sharedIds: [],
+  notices: [],
 });
 
 /** The same account goes on where it stopped. Another gets every address on the device. */

@@ -1,4 +1,4 @@
-import type { PushNotice, SyncReply, SyncRequest } from '../api/sync.ts';
+import type { SyncReply, SyncRequest } from '../api/sync.ts';
 import type { DeviceState } from '../device/state.ts';
 import { applyReply, nextBatch } from './exchange.ts';
 import { offerEverything, withSession } from './membership.ts';
@@ -16,7 +16,6 @@ export interface SyncPorts {
   update: (change: (state: DeviceState) => DeviceState) => Promise<void>;
   /** Throws when the server cannot be reached, or for any other refusal. */
   send: (request: Omit<SyncRequest, 'language'>) => Promise<SyncReply | SyncRefusal>;
-  tell: (notice: PushNotice) => void;
 }
 
 function settle(state: DeviceState, asked: SyncState, answer: SyncReply | SyncRefusal): DeviceState {
@@ -32,14 +31,12 @@ function settle(state: DeviceState, asked: SyncState, answer: SyncReply | SyncRe
 }
 
 /** Exchanges changes until the outbox is empty. It can be cut off at any point and run again. */
-export async function runSync({ read, update, send, tell }: SyncPorts): Promise<void> {
+export async function runSync({ read, update, send }: SyncPorts): Promise<void> {
   for (let { sync } = read(); sync?.session === 'active'; { sync } = read()) {
     const asked = sync;
     const answer = await send({ cursor: asked.cursor, outbox: nextBatch(asked) });
     await update((state) => settle(state, asked, answer));
-    if (typeof answer === 'string') continue;
-    answer.notices.forEach(tell);
-    if (read().sync?.outbox.length === 0) return;
+    if (typeof answer !== 'string' && read().sync?.outbox.length === 0) return;
   }
 }
 

@@ -1,6 +1,7 @@
 // What a device remembers about its account. It is stored with the addresses, in one write.
 import { array, mixed, number, object, string, type ObjectSchema } from 'yup';
 import type { Change } from '../address/records.ts';
+import type { PushNotice } from '../api/sync.ts';
 
 /** `expired`: the server answered 401. `ended`: the resident signed out or deleted the account. */
 const SESSION_STATES = ['active', 'expired', 'ended'] as const;
@@ -24,6 +25,8 @@ export interface SyncState {
   outbox: QueuedChange[];
   /** The addresses that the server knows. Any other may turn out to be the twin of one of them. */
   sharedIds: string[];
+  /** What the server has told this device, until the resident has seen it. */
+  notices: PushNotice[];
 }
 
 const count = number().integer().min(0).required();
@@ -36,6 +39,7 @@ export const syncStateSchema: ObjectSchema<SyncState> = object({
   lastSequence: count,
   outbox: array(object({ sequence: count, change: mixed<Change>().required() })).required(),
   sharedIds: array(string().required()).required(),
+  notices: array(mixed<PushNotice>().required()).required(),
 });
 
 export const recordId = ({ addressId, table, key }: Change): string => `${addressId}/${table}/${key}`;
