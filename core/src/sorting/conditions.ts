@@ -1,0 +1,71 @@
+// What a thing's state or material changes about where it goes.
+import type { WasteItem } from '../api/waste-items.ts';
+import type { Destination } from './destinations.ts';
+import { traitsOf, type Trait } from './traits.ts';
+import { wordsOf } from './words.ts';
+
+const PACKAGING: Destination[] = ['yellow', 'glass', 'paper'];
+
+export const isPackaging = ({ destination }: WasteItem): boolean => PACKAGING.includes(destination);
+
+export const isPollutant = ({ destination }: WasteItem): boolean =>
+  ['hazardous', 'batteries', 'pharmacy'].includes(destination);
+
+export const isDangerous = (item: WasteItem): boolean =>
+  isPollutant(item) || item.destination === 'electrical';
+
+/** A thing with this trait, which would go to one of these places, goes where the named item goes instead. */
+const RULES: [Trait, Destination[], string][] = [
+  ['deposit', ['yellow', 'glass'], 'Pfandflasche'],
+  ['soiled', ['paper'], 'Papier (verschmutzt)'],
+  ['soiled', ['textiles'], 'Textilien (verschmutzt)'],
+  ['coated', ['paper'], 'Papier (beschichtet)'],
+  ['large', ['residual', 'plastic'], 'Sperrmüll'],
+  ['small', ['bulky'], 'Restmüll'],
+  ['ceramic', [...PACKAGING, 'plastic', 'metal', 'organic'], 'Keramik'],
+  ['plastic', ['glass', 'paper'], 'Verpackung (Kunststoff)'],
+  ['metal', ['glass', 'paper'], 'Verpackung (Metall)'],
+  ['glass', ['yellow'], 'Verpackung (Glas)'],
+  ['paper', ['yellow'], 'Verpackung (Papier)'],
+  ['plastic', ['metal', 'organic', 'green', 'textiles'], 'Kunststoffgegenstand'],
+  ['artificial', ['organic', 'green'], 'Kunststoffgegenstand'],
+  ['metal', ['residual', 'plastic', 'organic'], 'Metallgegenstand'],
+  ['glass', ['plastic', 'metal', 'organic', 'paper'], 'Glasgegenstand'],
+  ['wood', [...PACKAGING, 'plastic', 'metal', 'organic'], 'Holzgegenstand'],
+  ['wood', ['scrap'], 'Sperrmüll'],
+  ['diseased', ['organic', 'green'], 'Pflanzen (krank)'],
+];
+
+const BY_MATERIAL: Partial<Record<Trait, string>> = {
+  plastic: 'Kunststoffgegenstand',
+  metal: 'Metallgegenstand',
+  ceramic: 'Keramik',
+};
+
+export const ELECTRICAL_DEVICE = 'Elektrogerät';
+
+/** The names that these rules rely on the catalogue to have. */
+export const STAND_INS = [
+  ELECTRICAL_DEVICE,
+  ...RULES.map(([, , name]) => name),
+  ...Object.values(BY_MATERIAL),
+];
+
+const conditionOf = ({ name }: WasteItem): Trait[] => traitsOf(wordsOf(/\((.*)\)$/.exec(name.de)?.[1] ?? ''));
+
+/** Of the items that share a name: the one whose condition was given, else the one without any, else the first. */
+export const fitting = (items: WasteItem[], traits: Trait[]): WasteItem | undefined =>
+  traits.flatMap((trait) => items.filter((item) => conditionOf(item).includes(trait)))[0] ??
+  items.find(({ name }) => !name.de.endsWith(')')) ??
+  items[0];
+
+/** The name of the item that speaks for this one, if its traits send it elsewhere. */
+export function standInFor(item: WasteItem, traits: Trait[]): string | undefined {
+  if (traits.includes('electric') && !isDangerous(item)) return ELECTRICAL_DEVICE;
+  const open = traits.filter((trait) => !conditionOf(item).includes(trait));
+  return RULES.find(([trait, from]) => open.includes(trait) && from.includes(item.destination))?.[2];
+}
+
+/** The name of the item that speaks for an unknown thing, if its traits alone settle where it goes. */
+export const standInForUnknown = (traits: Trait[]): string | undefined =>
+  traits.includes('electric') ? ELECTRICAL_DEVICE : traits.map((trait) => BY_MATERIAL[trait]).find(Boolean);
