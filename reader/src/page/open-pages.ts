@@ -10,5 +10,6 @@ export async function openPages(bytes: Uint8Array): Promise<PageSource[]> {
     const { openPdf } = await import('./pdf/open-pdf.ts');
     return openPdf(bytes);
   }
-  throw new ReaderRefusal('unsupported-type');
+  const { openPhoto } = await import('./photo/open-photo.ts');
+  return [await openPhoto(bytes)];
 }

@@ -1,9 +1,8 @@
-import sharp from 'sharp';
-import type { Picture } from './picture.ts';
+import { type Picture, toSharp } from './picture.ts';
 
 /** The page as a JPEG, sharp enough for review to show single cells. */
-export const previewOf = ({ data, width, height }: Picture): Promise<Buffer> =>
-  sharp(data, { raw: { width, height, channels: 3 } })
+export const previewOf = (picture: Picture): Promise<Buffer> =>
+  toSharp(picture)
     .resize(2000, 2000, { fit: 'inside', withoutEnlargement: true })
     .jpeg({ quality: 75 })
     .toBuffer();

@@ -12,14 +12,16 @@ export interface Glyph extends Box {
   direction: Direction;
   /** PDFium suspects a space before it that the file does not hold. */
   mayStartWord: boolean;
-  /** PDFium's handle of the text object that draws it. */
+  /** PDFium's handles of the text object that draws it, and of its font. */
   object: number;
+  font: number;
 }
 
 type Point = [x: number, y: number];
 type Four = [number, number, number, number];
 type Six = [...Four, number, number];
 
+const INVISIBLE = 3;
 const ASCENT = 0.82;
 const DESCENT = 0.18;
 
@@ -34,6 +36,9 @@ export function glyphsOf(page: PdfPage, view: View): Glyph[] {
   const glyphs: Glyph[] = [];
   for (let index = 0, count = pdfium.FPDFText_CountChars(layer); index < count; index++) {
     if (pdfium.FPDFText_IsGenerated(layer, index)) continue;
+    const object = pdfium.FPDFText_GetTextObject(layer, index);
+    // A scanner's own recognition is often worse than ours, and does not straighten the page.
+    if (pdfium.FPDFTextObj_GetTextRenderMode(object) === INVISIBLE) continue;
     const [a, b, c, d] = pdfium.numbersFrom('float', 6, (at) =>
       pdfium.FPDFText_GetMatrix(layer, index, at(0)),
     ) as Six;
@@ -62,7 +67,8 @@ export function glyphsOf(page: PdfPage, view: View): Glyph[] {
       bottom: high.bottom,
       direction,
       mayStartWord: index > 0 && pdfium.FPDFText_IsGenerated(layer, index - 1) === 1,
-      object: pdfium.FPDFText_GetTextObject(layer, index),
+      object,
+      font: pdfium.FPDFTextObj_GetFont(object),
     });
   }
   free(doubles);

@@ -31,9 +31,6 @@ export async function openPdf(bytes: Uint8Array): Promise<PageSource[]> {
       using page = load(index);
       return plainTextOf(page);
     },
-    async read() {
-      using page = load(index);
-      return await readPdfPage(page);
-    },
+    read: () => readPdfPage(() => load(index)),
   }));
 }

@@ -1,32 +1,74 @@
-import type { Direction, Page } from '../page.ts';
-import { glyphsOf, type View } from './glyphs.ts';
+import { BoxIndex } from '../box-index.ts';
+import { lettersOn } from '../ocr/letters.ts';
+import { readText } from '../ocr/read-text.ts';
+import { pageOf } from '../page-of.ts';
+import type { Direction, Page, Word } from '../page.ts';
+import { readPhoto } from '../photo/read-photo.ts';
+import { type Picture, sizeWithArea } from '../picture.ts';
+import { type Glyph, glyphsOf, type View } from './glyphs.ts';
+import { legibleGlyphs } from './legible.ts';
+import { refuseHugePictures, without } from './objects.ts';
 import type { PdfPage } from './pdfium.ts';
 import { render } from './render.ts';
-import { wordsFrom } from './words.ts';
+import { visibleWords } from './visible.ts';
+import { type PrintedWord, withoutOverprint, wordsFrom } from './words.ts';
 
-const LONG_SIDE = 2400;
+/** Pixels, whatever size the page claims to have. */
+const AREA = 5_000_000;
+const SCAN_AREA = 7_000_000;
+/** A scanner's stamp or a page number. */
+const NEXT_TO_NO_WORDS = 40;
 
-export async function readPdfPage(page: PdfPage): Promise<Page> {
-  let view = viewOf(page, 0);
-  let glyphs = glyphsOf(page, view);
-  const byDirection = [...Map.groupBy(glyphs, ({ direction }) => direction)];
-  const usual = byDirection.sort((a, b) => b[1].length - a[1].length)[0]?.[0];
-  if (usual) {
-    view = viewOf(page, (360 - usual) as Direction);
-    glyphs = glyphsOf(page, view);
-  }
-  const read: Page = {
-    words: wordsFrom(glyphs),
-    picture: render(page, view),
-    withOcr: async () => read,
-    readBoxes: async (boxes) => boxes.map(() => []),
-  };
-  return read;
+/** `load` gives the page anew each time, because a loaded page holds on to its unpacked pictures. */
+export async function readPdfPage(load: () => PdfPage & Disposable): Promise<Page> {
+  using page = load();
+  refuseHugePictures(page);
+  const { view, glyphs, printed } = uprightText(page);
+  const picture = render(page, view);
+  const words = withoutOverprint(visibleWords(page, view, picture, printed)).map(
+    ({ objects, ...word }) => word,
+  );
+  if (isScan(picture, words)) return readPhoto(render(page, viewOf(page, view.turn, SCAN_AREA)));
+
+  let withOcr: Promise<Page> | undefined;
+  const read = pageOf(picture, words, () => (withOcr ??= addOcr(load, view, read)));
+  const legible = printed.reduce((sum, { text }) => sum + text.length, 0);
+  const isGarbled = legible < 0.6 * glyphs.filter(({ text }) => text.trim()).length;
+  return isGarbled ? read.withOcr() : read;
 }
 
-function viewOf({ pdfium, handle }: PdfPage, turn: Direction): View {
-  const sides = [pdfium.FPDF_GetPageWidthF(handle), pdfium.FPDF_GetPageHeightF(handle)];
-  const pixels = sides.map((side) => Math.max(1, Math.round((side / Math.max(...sides)) * LONG_SIDE)));
-  const [width = 1, height = 1] = turn % 180 === 0 ? pixels : pixels.reverse();
-  return { width, height, turn };
+function uprightText(
+  page: PdfPage,
+  turn: Direction = 0,
+): { view: View; glyphs: Glyph[]; printed: PrintedWord[] } {
+  const view = viewOf(page, turn, AREA);
+  const glyphs = glyphsOf(page, view);
+  const [usual] = [...Map.groupBy(glyphs, ({ direction }) => direction)].sort(
+    (a, b) => b[1].length - a[1].length,
+  );
+  if (turn === 0 && usual?.[0]) return uprightText(page, (360 - usual[0]) as Direction);
+  return { view, glyphs, printed: wordsFrom(legibleGlyphs(glyphs)) };
+}
+
+function viewOf({ pdfium, handle }: PdfPage, turn: Direction, area: number): View {
+  const [width, height] = [pdfium.FPDF_GetPageWidthF(handle), pdfium.FPDF_GetPageHeightF(handle)];
+  return {
+    ...sizeWithArea(turn % 180 === 0 ? { width, height } : { width: height, height: width }, area),
+    turn,
+  };
+}
+
+function isScan(picture: Picture, words: Word[]): boolean {
+  const characters = words.reduce((sum, { text }) => sum + text.length, 0);
+  return words.length < NEXT_TO_NO_WORDS && lettersOn(picture).length > 3 * characters + 10;
+}
+
+/** Recognises the page without its own text, which is known and would only take time. */
+async function addOcr(load: () => PdfPage & Disposable, view: View, { picture, words }: Page): Promise<Page> {
+  using page = load();
+  const known = legibleGlyphs(glyphsOf(page, view)).map(({ object }) => object);
+  const found = await readText(without(page, new Set(known), () => render(page, view)));
+  const index = new BoxIndex(words);
+  const isNew = (word: Word): boolean => !index.within(word).some(({ text }) => text === word.text);
+  return pageOf(picture, [...words, ...found.filter(isNew)]);
 }

@@ -6,7 +6,12 @@ import type { Glyph } from './glyphs.ts';
 const WIDEST_GAP = 0.17;
 const DEEPEST_OVERLAP = 0.6;
 
-export function wordsFrom(glyphs: Glyph[]): Word[] {
+export interface PrintedWord extends Word {
+  /** The text objects that draw it. */
+  objects: Set<number>;
+}
+
+export function wordsFrom(glyphs: Glyph[]): PrintedWord[] {
   const runs: Glyph[][] = [];
   let previous: Glyph | undefined;
   for (const glyph of glyphs) {
@@ -18,18 +23,17 @@ export function wordsFrom(glyphs: Glyph[]): Word[] {
     else runs.push([glyph]);
     previous = glyph;
   }
-  return withoutOverprint(
-    runs.map((run) => ({
-      ...boxAround(run),
-      text: run
-        .map(({ text }) => text)
-        .join('')
-        .normalize('NFC')
-        .replace(/[\uFB00-\uFB06]/g, (ligature) => ligature.normalize('NFKC')),
-      confidence: 1,
-      direction: run[0]!.direction,
-    })),
-  );
+  return runs.map((run) => ({
+    ...boxAround(run),
+    text: run
+      .map(({ text }) => text)
+      .join('')
+      .normalize('NFC')
+      .replace(/[\uFB00-\uFB06]/g, (ligature) => ligature.normalize('NFKC')),
+    confidence: 1,
+    direction: run[0]!.direction,
+    objects: new Set(run.map(({ object }) => object)),
+  }));
 }
 
 function continues(previous: Glyph, next: Glyph): boolean {
@@ -51,7 +55,7 @@ function asRead({ left, top, right, bottom }: Box, direction: Direction): Box {
 }
 
 /** Shadows, outlines and fake bold print a word twice. */
-function withoutOverprint(words: Word[]): Word[] {
+export function withoutOverprint(words: PrintedWord[]): PrintedWord[] {
   const alike = Map.groupBy(words, ({ text }) => text);
   return words.filter((word) => {
     const near = 0.25 * Math.min(word.right - word.left, word.bottom - word.top);
