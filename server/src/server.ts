@@ -8,6 +8,8 @@ import { limitRates } from './http/rate-limit.ts';
 import type { CalendarReader } from './imports/calendar-reader.ts';
 import { localReader } from './imports/local-reader.ts';
 import { importRoutes } from './imports/routes.ts';
+import { openLookups } from './lookup/open-lookups.ts';
+import { lookupRoutes } from './lookup/routes.ts';
 import { migrations } from './migrations.ts';
 import { localGateway, type PurchaseGateway } from './purchases/gateway.ts';
 import { purchaseRoutes } from './purchases/routes.ts';
@@ -40,6 +42,9 @@ async function addFeatures(
   await openApiRoute(api);
   healthRoute(api, database);
   legalRoute(api, settings);
+
+  const lookups = await openLookups(settings, clock, 'server');
+  lookupRoutes(api, lookups);
 
   const shop = { database, gateway, priceCents: settings.WASTE_PRICE_CENTS };
   purchaseRoutes(api, shop);

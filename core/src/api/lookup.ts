@@ -70,9 +70,12 @@ export interface Choice {
 
 export type AddressField = 'postcode' | 'place' | 'street' | 'number';
 
+/** What a choice is about. */
+export type Question = 'place' | 'street' | 'number' | 'district' | 'pickup-point' | 'rhythm';
+
 export type LookupResult =
   | Found
-  | { status: 'choose'; about: AddressField | 'district'; choices: Choice[] }
+  | { status: 'choose'; about: Question; choices: Choice[] }
   | { status: 'incomplete'; needs: AddressField }
   | { status: 'not-found'; field: AddressField }
   | { status: 'unsupported'; authority: AuthorityLink | null }

@@ -1,0 +1,3 @@
+import type { Authority } from '../catalogue/authority.ts';
+
+export const groupA: Authority[][] = [];
