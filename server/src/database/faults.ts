@@ -8,4 +8,6 @@ const OUTAGE_MESSAGE =
 export const isOutage = ({ code = '', message }: { code?: string; message: string }): boolean =>
   OUTAGE_CODE.test(code) || OUTAGE_MESSAGE.test(message);
 
-export const isDiskFull = ({ code }: { code?: string }): boolean => code === '53100' || code === 'ENOSPC';
+/** 25006 refuses a write to a read-only database, which is how the embedded one and most hosted ones meet a low disk. */
+export const isDiskFull = ({ code }: { code?: string }): boolean =>
+  code === '53100' || code === '25006' || code === 'ENOSPC';
