@@ -7,7 +7,7 @@ const RHYTHM =
 const SIZE = /\d[\d.,]*(?: ?[-/] ?\d[\d.,]*)? ?(?:l|ltr|liter|m³|m3|cbm)(?![a-zäöü])/i;
 
 const OTHER_DETAIL =
-  /\bwoe?\b|woech|rhythmus|turnus|\d ?%|\b(?:[468]0|120|240|360|660|770|1\.?100)\b|(?<!glas|kleider|wertstoff)container|tonne|sack|saecke|behaelter|deckel|aufkleber|plakette|service|gewerbe|wohnanlage|saison|strassen(?:weise|sammlung)|abruf|anmeldung|\btyp\b|\b(?:rot|weiss|lila)\b/;
+  /\bwoe?\b|woech|rhythmus|turnus|\d ?%|\b(?:[468]0|120|240|360|660|770|1\.?100)\b|(?<!glas|kleider|wertstoff)container|tonne|sack|saecke|behaelter|deckel|aufkleber|plakette|(?:voll|teil)service|gewerbe|wohnanlage|saison|strassen(?:weise|sammlung)|abruf|anmeldung|\btyp\b|\b(?:rot|weiss|lila)\b/;
 
 export const rhythmIn = (text: string): string | undefined => RHYTHM.exec(text)?.[0];
 export const sizeIn = (text: string): string | undefined => SIZE.exec(text)?.[0];
@@ -18,7 +18,7 @@ export const isDetail = (text: string): boolean =>
 
 /** "Bezirk 1", "Tour A", "Abfuhrgebiet Nord". The number of a size or rhythm is none. */
 export const DISTRICT =
-  /\b(?:(?:[A-Za-zü]*(?:[Bb]ezirk|[Gg]ebiet|[Tt]our|[Rr]evier)|BEZIRK|TOUR|Zone|Bereich|District|Route|Kreis)e?(?::? ?(?:Nr\.? ?)?(?=\d)|:? )|(?:Bez\.|EB|AB) ?(?=\d))(?:\d{1,3}[A-Za-z]?|[A-Z]\d{0,2}|[IVX]{1,4}|Nord|S(?:ü|ue)d|Ost|West|Mitte)(?![\wäöüß]|[.,]\d| ?(?:l|Liter)\b|[ -]{0,2}(?:w(?:ö|oe)|t(?:ä|ae)g))(?:(?: ?[,+&/] ?| und )(?:\d{1,2}|[A-Z])(?![\wäöüß.-]| ?l\b))*/;
+  /\b(?:(?:[A-Za-zü]*(?:[Bb]ezirk|[Gg]ebiet|[Tt]our|[Rr]evier)|BEZIRK|TOUR|Zone|Bereich|District|Route)e?(?::? ?(?:Nr\.? ?)?(?=\d)|:? )|(?:Bez\.|EB|AB) ?(?=\d))(?:\d{1,3}[A-Za-z]?|[A-Z]\d{0,2}|[IVX]{1,4}|Nord|S(?:ü|ue)d|Ost|West|Mitte)(?![\wäöüß]|[.,]\d| ?(?:l|Liter)\b|[ -]{0,2}(?:w(?:ö|oe)|t(?:ä|ae)g))(?:(?: ?[,+&/] ?|-| und | bis )(?:\d{1,2}|[A-Z])(?![\wäöüß.-]| ?(?:l\b|w(?:ö|oe)|t(?:ä|ae)g)))*/;
 
 const WEEKDAY = '(?:Mo(?:ntag)?|Di(?:enstag)?|Mi(?:ttwoch)?|Do(?:nnerstag)?|Fr(?:eitag)?|Sa(?:mstag)?)\\b';
 
@@ -49,3 +49,22 @@ export const tidy = (text: string): string =>
     .replace(/ ?\( ?/g, ' (')
     .replace(/ ([),])/g, '$1')
     .replace(/^[ ,:;/|.–-]+|[ ,:;/|–-]+$/g, '');
+
+const SPELLED_OUT =
+  /mue(?=ll)|behae(?=lt)|woe(?=ch)|tae(?=g)|bae(?=um)|grue(?=n)|sae(?=ck)|abfae(?=ll)|gerae(?=t)/gi;
+const UMLAUTS: Record<string, string> = { ae: 'ä', oe: 'ö', ue: 'ü' };
+
+/** As a resident would write it: "der gelben Saecke" has become "Gelbe Säcke". */
+export const spelledWell = (name: string): string =>
+  name
+    .replace(
+      /\b(?:Restm|Restabf|Bioabf|Biom|Sperrm)\./gi,
+      (short) => short.slice(0, -1) + (/m\.$/.test(short) ? 'üll' : 'all'),
+    )
+    .replace(/\bG(?:elb)?\. ?Sack/i, 'Gelber Sack')
+    .replace(/ Und /g, ' und ')
+    .replace(SPELLED_OUT, (found) => found.slice(0, -2) + (UMLAUTS[found.slice(-2)] ?? found.slice(-2)))
+    .replace(/\b(gelbe|blaue|braune|graue|schwarze|grüne)n (\S+)/gi, (_, colour: string, noun: string) =>
+      /(?:sack|behälter|container)$/i.test(noun) ? `${colour}r ${noun}` : `${colour} ${noun}`,
+    )
+    .replace(/^./, (first) => first.toUpperCase());

@@ -1,6 +1,6 @@
 import { plainText } from '../text/plain.ts';
 import type { Category } from './category.ts';
-import { readTitle } from './title.ts';
+import { nameWith, readTitle } from './title.ts';
 import { categoryOfKind, meaningOf } from './vocabulary.ts';
 
 export interface NamedBin {
@@ -15,6 +15,6 @@ export const categoryOf = (name: string): Category =>
 /** The bins that a title names, each with a clean name. A notice names none. */
 export const binsInTitle = (title: string): NamedBin[] =>
   readTitle(title).bins.map(({ name, category, district }) => ({
-    name: district ? `${name} (${district})` : name,
+    name: district ? nameWith(name, district) : name,
     category,
   }));

@@ -12,7 +12,7 @@ const WITHOUT_A_BIN = new RegExp(
     'hinweis|information|\\binfo\\b|notice|gebuehr|kalender.*(?:endet|ende|laeuft|neu|aktualis|abonn|herunter)|neue[rn]? [a-z]*kalender',
     'feiertag|holiday|ferien|neujahr|drei koenige|karfreitag|oster(?:n|sonntag|montag)|pfingst|himmelfahrt|fronleichnam',
     'tag der|allerheiligen|reformationstag|bettag|heiligabend|weihnacht(?:en|s-?(?:feier)?tag)|silvester|rosenmontag',
-    '(?:wertstoff|recycling|bau|betriebs|abfall|entsorgungs)[ -]?(?:hof|hoefe|zentrum|cent(?:er|re)|park)|deponie|\\basz\\b',
+    '(?:wertstoff|recycling|bau|betriebs|abfall|entsorgungs)[ -]?(?:hof|hoefe|zentrum|cent(?:er|re)|park)|deponie|(?:gut|sammel|kompost|haecksel)(?:platz|anlage)|\\basz\\b',
     'oeffnungszeit|geoeffnet|sprechstunde|beratung|(?:troedel|floh|verschenk|tausch)[a-z]*markt|tausch(?:tag|boerse)|repair|reparatur',
     'saubere[rs]? [a-z]+|putz(?:ete|tag|aktion)|fruehjahrsputz|dreck-?weg|rama dama|keine (?:[a-z]*termine|daten)',
   ].join('|'),

@@ -13,6 +13,8 @@ export interface Meaning {
   byColour: boolean;
 }
 
+export const LONGEST_TITLE = 300;
+
 const CATEGORY_OF_KIND: Partial<Record<Kind, Category>> = {
   garden: 'organic',
   electrical: 'other',
@@ -22,13 +24,13 @@ const CATEGORY_OF_KIND: Partial<Record<Kind, Category>> = {
 
 export const categoryOfKind = (kind: Kind): Category => CATEGORY_OF_KIND[kind] ?? (kind as Category);
 
-const VESSEL = 'tonne|to\\b|sack|saecke|beh(?:aelter)?|gefaess|container|eimer|kuebel|box|korb|kiste|mgb';
-const ENDING = `(?:${VESSEL}|abf(?:all|aelle|uhr)?|muell|stoff|gut|samm?l(?:ung)?|sammel|abholung|leerung|entsorgung|termin|tour|gross|klein|buendel|[ens])*`;
+const VESSEL = 'tonne|to\\b|sack|sae?cke|beh(?:ae?lter)?|gefaess|container|eimer|kuebel|box|korb|kiste|mgb';
+const ENDING = `(?:${VESSEL}|abf(?:all|aelle|uhr)?|mue?ll|stoff|gut|samm?l(?:ung)?|sammel|abholung|leerung|entsorgung|termin|tour|gross|klein|buendel)`;
 
 /** A stem that no place name contains may stand anywhere in a word. */
 const within = (stems: string): string => `[a-z]*(?:${stems})[a-z]*`;
 /** A short stem takes only the usual endings: "Glastonne" counts, "Glashütte" does not. */
-const alone = (stems: string): string => `(?:${stems})${ENDING}`;
+const alone = (stems: string): string => `(?:${stems})(?:${ENDING}(?:en|[ens])?)*`;
 const anyOf = (...patterns: string[]): RegExp => new RegExp(`(?<![a-z])(?:${patterns.join('|')})(?![a-z])`);
 
 /** Where two match at the same place, the earlier one here wins. */
@@ -36,7 +38,7 @@ const MATERIALS: [Kind, RegExp][] = [
   [
     'hazardous',
     anyOf(
-      within('schadst|sonderabf|sondermuell|problem(?:abf|muell|stoff|samml)|giftm|gefahrstoff'),
+      within('schadst|sonderabf|sondermue?ll|problem(?:abf|mue?ll|stoff|samml)|giftm|gefahrstoff'),
       within('(?:umwelt|sonder|problem|oeko)(?:mobil|bus|brummi)|sondi.?mobil|batterie|altoel|superdreck'),
       'gefaehrliche[rn]? abfa[a-z]*|hazardous|toxic|(?:dechets|produits) (?:dangereux|toxiques|problematiques)',
       alone('gift|prosa|moprosa|sdk'),
@@ -57,16 +59,17 @@ const MATERIALS: [Kind, RegExp][] = [
       'weisse ware|e-?waste|electr[a-z]+',
     ),
   ],
-  ['textiles', anyOf(within('kleider|textil'), 'clothe?s|clothing|vetements', alone('(?:alt)?schuh'))],
-  ['metal', anyOf(within('schrott|altmetall|alteisen'), 'scrap|ferrailles?|metaux', alone('metall?'))],
+  ['textiles', anyOf(within('kleider|textil'), 'clothe?s|clothing|vetements', alone('(?:alt)?schuhe?'))],
+  ['metal', anyOf(within('schrott|altmetall|alteisen'), 'scrap|ferrailles?|metaux', alone('metall?e?'))],
+  ['other', anyOf('haecksel(?:dienst|aktion|service)', within('altreifen|bauschutt'))],
   [
     'garden',
     anyOf(
-      within('gruen(?:abf|gut|schn|muell|zeug|buendel|samml|tour)|garten(?:abf|muell|sack|tonne)'),
+      within('grue?n(?:abf|gut|schn|mue?ll|zeug|buendel|samml|tour)|garten(?:abf|muell|sack|tonne)'),
       within('(?:baum|strauch|hecken|ast|gehoelz|rasen|gras)-?(?:schnitt|gut|werk|abfuhr|samml)|schnittgut'),
       within('(?:weihnachts|christ|tannen|weihn\\.?)[- ]?bae?um|haecksel|hackgut|shredder|schredder|reisig'),
       '(?:garden|green|yard) waste|(?:christmas|xmas) trees?|dechets (?:verts|de jardin)|sapins?',
-      alone('laub|aeste|straeucher|w-?bae?um'),
+      alone('laub|aeste|straeucher|w-?bae?ume?'),
     ),
   ],
   [
@@ -82,7 +85,7 @@ const MATERIALS: [Kind, RegExp][] = [
     anyOf(
       within('altpap|papier(?:tonn|beh|cont|abf|muell)|kartonage'),
       'paper|cardboard|cartons?',
-      alone('papier|pap|papp|karton|ppk'),
+      alone('papiere?|pap|pappen?|papp|kartons?|ppk'),
     ),
   ],
   [
@@ -97,20 +100,22 @@ const MATERIALS: [Kind, RegExp][] = [
       ),
       'packaging|recycling(?![ -]?(?:hof|cent|zentrum|park))|recyclables?|plastics?|emballages?|duales system',
       `gelb(?:e[rnms]?)?(?:/[rn])?[ -]?(?:${VESSEL})[a-z]*|ge?l?b?\\. ?(?:sack|tonne)|gruener punkt`,
-      alone('wertstoff(?![ -](?:hof|zentrum))|recycling(?=[a-z])|lvp|dsd|pmc|pmg|pet|dosen'),
+      alone('wertstoffe?(?![ -](?:hof|zentrum))|recycling(?=[a-z])|lvp|dsd|pmc|pmg|pet|dosen'),
     ),
   ],
   [
     'residual',
     anyOf(
-      within('rest-?(?:m|abf|tonn)|haus(?:m(?:ue|u)ll|abf)|kehricht|graugut|siedlungsabf|windel'),
+      within('rest-?(?:m|abf|tonn)|haus(?:halts?)?(?:mue?ll|abf)|kehricht|graugut|siedlungsabf|windel'),
       'residual|(?:general|household|domestic|mixed) waste|landfill|ordures|dechets (?:menagers|residuels)',
-      alone('rest|rm|hm'),
+      alone('reste?|rm|hm|h\\. ?mue?ll'),
     ),
   ],
 ];
 
-const colour = (stems: string): RegExp => anyOf(`(?:${stems})(?:e[rnms]?)?(?:(?:${VESSEL})n?)?`);
+/** A colour counts before a vessel, a rhythm or nothing: "Grüne Tonne", but not "Grüne Wiese". */
+const colour = (stems: string): RegExp =>
+  anyOf(`(?:${stems})(?:e[rnms]?)?(?:(?:${VESSEL})n?|(?! (?![a-z]*(?:${VESSEL}|woe|taeg|bin|bag))[a-z]))`);
 
 /** "Grüne Tonne" holds paper in some districts, but organic waste in more. */
 const COLOURS: [Kind, RegExp][] = [
@@ -128,9 +133,9 @@ const PLAIN_WASTE: [Kind, RegExp][] = [
   ],
 ];
 
-/** "Glasstraße", "Papiermühlenweg" and "Grüner Weg" name no waste. */
-const STREET =
-  /(?:\b[a-z]+e[rn]? (?=str|weg|gasse|allee))?\b[a-z-]*(?:strasse(?![nw]| ?samml)|str\b|weg\b|gasse\b|allee\b)/g;
+/** "Glasstraße", "Grüner Weg", "Im Holz" and "Kompostplatz" name no waste. */
+const PLACE =
+  /(?:\b[a-z]+e[rn]? (?=str|weg|gasse|allee))?\b[a-z-]*(?:strasse(?![nw]| ?samml)|str\b|(?:weg|gasse|allee|platz|anlage)\b)|^(?:am|im|an der|zu[mr]) [a-z]+/g;
 
 /** Here a colour tells bins of one kind apart. */
 const COLOURED_PART = /\b[a-z]+[ -]?(?:deckel|aufkleber|plakette|marke|banderole|lid)\b|\bdeckel:? [a-z]+/g;
@@ -147,12 +152,10 @@ function firstOf(terms: [Kind, RegExp][], text: string, byColour: boolean): Mean
 
 /** The waste that a name stands for. The first material word decides, and failing that a colour. */
 export function meaningOf(name: string): Meaning | null {
-  const text = fold(name).replace(STREET, ' ');
+  const text = fold(name.slice(0, LONGEST_TITLE)).replace(PLACE, ' ');
   return (
     firstOf(MATERIALS, text, false) ??
     firstOf(COLOURS, text.replace(COLOURED_PART, ' '), true) ??
     firstOf(PLAIN_WASTE, text, true)
   );
 }
-
-export const namesVessel = (name: string): boolean => new RegExp(`${VESSEL}|\\bbins?\\b`).test(fold(name));

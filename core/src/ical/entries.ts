@@ -1,11 +1,11 @@
 // From a file's events, with their series and exceptions, to one entry for each day.
-import { MINUTE_MS, type Time } from '../days/berlin.ts';
-import { addDays, DAY_MS, daysBetween, type Day } from '../days/day.ts';
+import { HOUR_MS, MINUTE_MS, type Time } from '../days/berlin.ts';
+import { addDays, daysBetween, type Day, type DayRange } from '../days/day.ts';
 import { importWindow } from '../import/window.ts';
 import { propertyOf, textOf, type Component } from './components.ts';
-import { inBerlin, later, momentOf, zonesOf, type Moment, type Zones } from './moments.ts';
+import { DAY_MINUTES, inBerlin, momentOf, wallClock, zonesOf, type Moment, type Zones } from './moments.ts';
 import { daysOfRule, parseRule, type Rule } from './recurrence.ts';
-import { ICalendarRefusal } from './refusal.ts';
+import { ICalendarRefusal, MOST_DATES } from './refusal.ts';
 
 /** One event on one day, by Berlin's clock. */
 export interface Entry {
@@ -14,6 +14,7 @@ export interface Entry {
   time?: Time;
   minutes: number;
   summary: string;
+  categories: string;
   description: string;
   location: string;
   isTentative: boolean;
@@ -23,15 +24,17 @@ export interface Entry {
 }
 
 interface Context {
-  today: Day;
+  window: DayRange;
   zones: Zones;
   spend: (days: number) => void;
 }
 
-export const MOST_DATES = 20_000;
 const MOST_DAYS_TRIED = 500_000;
 const LONGEST_TEXT = 1000;
 
+const WITHIN_A_DAY = /FREQ=(?:SECOND|MINUTE|HOUR)LY/i;
+
+const repeats = ({ properties }: Component): boolean => properties.has('RRULE') || properties.has('RDATE');
 const isCancelled = (event: Component): boolean => /^CANCEL/i.test(textOf(event, 'STATUS'));
 
 /** Every readable value of a property. Of a period, that is its start. */
@@ -48,10 +51,10 @@ function momentsOf(event: Component, name: string, zones: Zones): Moment[] {
 
 function minutesOf(event: Component, start: Moment, zones: Zones): number {
   const [end] = momentsOf(event, 'DTEND', zones);
-  if (end) return (later(inBerlin(end), 0) - later(start, 0)) / MINUTE_MS;
+  if (end) return (wallClock(inBerlin(end)) - wallClock(start)) / MINUTE_MS;
   const [, weeks = 0, days = 0, hours = 0, minutes = 0] =
     /^P(?:(\d{1,3})W)?(?:(\d{1,3})D)?T?(?:(\d{1,3})H)?(?:(\d{1,5})M)?/i.exec(textOf(event, 'DURATION')) ?? [];
-  return ((Number(weeks) * 7 + Number(days)) * DAY_MS) / MINUTE_MS + Number(hours) * 60 + Number(minutes);
+  return (Number(weeks) * 7 + Number(days)) * DAY_MINUTES + Number(hours) * 60 + Number(minutes);
 }
 
 /** An exception takes from its series what it does not say itself. */
@@ -62,86 +65,124 @@ function entryOf(event: Component, start: Moment, zones: Zones, series = event):
     day: local.day,
     time: local.time,
     minutes: minutesOf(event, local, zones),
-    summary: text('SUMMARY') || text('CATEGORIES') || text('DESCRIPTION'),
+    summary: text('SUMMARY'),
+    categories: text('CATEGORIES'),
     description: text('DESCRIPTION'),
     location: text('LOCATION'),
     isTentative: /^TENTATIVE/i.test(textOf(event, 'STATUS')),
   };
 }
 
-/** The entries of an event and its exceptions, or null if its dates cannot be read. */
-function entriesOfSeries(event: Component, exceptions: Component[], context: Context): Entry[] | null {
-  const { today, zones, spend } = context;
-  const [start] = momentsOf(event, 'DTSTART', zones);
-  if (!start) return null;
-  const first = entryOf(event, start, zones);
-  const repeats = ['RRULE', 'RDATE', 'EXDATE'].some((name) => event.properties.has(name));
-  if (!repeats && exceptions.length === 0) return [first];
+/** The last day that UNTIL allows a series which starts at this time. */
+function lastDay(until: Moment, { time }: Entry): Day {
+  const end = inBerlin(until);
+  // For whole days, 23:59 UTC means the end of that day, and only Berlin's midnight the start of the next.
+  if (!time) return end.time === '00:00' ? end.day : until.day;
+  // Writers disagree by an hour about summer time, so only a clearly earlier time ends the series the day before.
+  const isTooEarly = end.time && wallClock(end) + 2 * HOUR_MS <= wallClock({ day: end.day, time });
+  return isTooEarly && until.offset === 0 ? addDays(end.day, -1) : end.day;
+}
 
-  // A series that starts at Berlin's midnight, written as 22:00 UTC, stays on its weekday in winter too.
+/** The days of a series by its rule, or null if the rule cannot be read. */
+function daysOfSeries(rule: Rule, start: Moment, first: Entry, { window, spend }: Context): Day[] | null {
+  const until = rule.until ? momentOf({ parameters: '', value: rule.until }) : { day: window.until };
+  if (!until) return null;
   const shift = daysBetween(start.day, first.day);
-  const dayOf = (moment: Moment): Day =>
-    moment.time && moment.time === start.time && moment.offset === start.offset
-      ? addDays(moment.day, shift)
-      : inBerlin(moment).day;
-  const daysIn = (component: Component, name: string): Day[] => momentsOf(component, name, zones).map(dayOf);
+  const last =
+    until.time === start.time && until.offset === start.offset
+      ? addDays(until.day, shift)
+      : lastDay(until, first);
+  const range = {
+    from: addDays(window.from, -shift),
+    until: addDays(last < window.until ? last : window.until, -shift),
+  };
+  const days = daysOfRule(rule, start.day, range, spend);
+  return shift ? days.map((day) => addDays(day, shift)) : days;
+}
+
+/** None if the event's dates cannot be read. */
+function entriesOfEvent(event: Component, exceptions: Component[], context: Context): Entry[] {
+  const { zones, window } = context;
+  const [start] = momentsOf(event, 'DTSTART', zones);
+  if (!start) return [];
+  const first = entryOf(event, start, zones);
+  if (!repeats(event)) return [first];
 
   const ruleText = textOf(event, 'RRULE');
   const rule = ruleText ? parseRule(ruleText) : undefined;
-  if (rule === null) return null;
-  const days = new Set([first.day, ...daysIn(event, 'RDATE')]);
-  if (rule) {
-    const window = importWindow(today);
-    const end = rule.until ? momentOf({ parameters: '', value: rule.until }) : { day: window.until };
-    if (!end) return null;
-    const endsBeforeStartTime = end.offset === 0 && (inBerlin(end).time ?? '') < (first.time ?? '');
-    const last = addDays(dayOf(end), endsBeforeStartTime && end.time !== start.time ? -1 : 0);
-    const until = addDays(last < window.until ? last : window.until, -shift);
-    const range = { from: addDays(window.from, -shift), until };
-    for (const day of daysOfRule(rule, start.day, range, spend)) days.add(addDays(day, shift));
-  }
+  const byRule = rule && daysOfSeries(rule, start, first, context);
+  if (rule === null || byRule === null) return [];
+
+  // A series that starts at Berlin's midnight, written as 22:00 UTC, stays on its weekday in winter too.
+  const dayOf = (moment: Moment): Day =>
+    moment.time === start.time && moment.offset === start.offset
+      ? addDays(moment.day, daysBetween(start.day, first.day))
+      : inBerlin(moment).day;
+  const daysIn = (component: Component, name: string): Day[] => momentsOf(component, name, zones).map(dayOf);
+
+  const days = new Map<Day, Entry>();
+  const firstDays = rule && first.day < window.from ? [] : [first.day];
+  for (const day of [...firstDays, ...(byRule ?? []), ...daysIn(event, 'RDATE')])
+    days.set(day, { ...first, day, rule });
   for (const day of daysIn(event, 'EXDATE')) days.delete(day);
 
-  const standIns = new Map<Day, Entry>();
   for (const exception of exceptions) {
     const [replaces] = daysIn(exception, 'RECURRENCE-ID');
     const [moved] = momentsOf(exception, 'DTSTART', zones);
     if (!replaces) continue;
-    if (moved || isCancelled(exception)) days.delete(replaces);
-    if (moved && !isCancelled(exception)) {
-      standIns.set(replaces, { ...entryOf(exception, moved, zones, event), rule, replaces });
+    if (isCancelled(exception)) days.delete(replaces);
+    else if (moved) {
+      const standIn = { ...entryOf(exception, moved, zones, event), rule };
+      const movesLaterOnes = /THISANDFUTURE/i.test(propertyOf(exception, 'RECURRENCE-ID')?.parameters ?? '');
+      context.spend(movesLaterOnes ? days.size : 0);
+      for (const day of movesLaterOnes ? days.keys() : []) {
+        if (day > replaces)
+          days.set(day, { ...standIn, day: addDays(day, daysBetween(replaces, standIn.day)) });
+      }
+      days.set(replaces, { ...standIn, replaces });
     }
   }
-  return [...[...days].map((day) => ({ ...first, day, rule })), ...standIns.values()];
+  return [...days.values()];
+}
+
+/** Each event with the exceptions to its series. An exception whose series is missing stands for itself. */
+function withExceptions(events: Component[]): Map<Component, Component[]> {
+  const isException = (event: Component): boolean => event.properties.has('RECURRENCE-ID');
+  const all = new Map(
+    events.filter((event) => !isException(event)).map((event) => [event, [] as Component[]]),
+  );
+  const series = [...all.keys()].filter(repeats);
+  const byUid = new Map(series.map((event) => [textOf(event, 'UID'), all.get(event)]));
+  const revision = (event: Component): number => Number(textOf(event, 'SEQUENCE')) || 0;
+  for (const exception of events.filter(isException).sort((a, b) => revision(a) - revision(b))) {
+    const ofItsSeries = byUid.get(textOf(exception, 'UID'));
+    if (ofItsSeries) ofItsSeries.push(exception);
+    else all.set(exception, []);
+  }
+  return all;
 }
 
 /** Series are followed through the import window and no further. */
-export function entriesOf(components: Component[], today: Day): { entries: Entry[]; unreadable: number } {
+export function entriesOf(components: Component[], today: Day): { entries: Entry[]; unusable: number } {
   let tried = 0;
   const spend = (days: number): void => {
     tried += days;
     if (tried > MOST_DAYS_TRIED) throw new ICalendarRefusal('too-many-dates');
   };
-  const context = { today, spend, zones: zonesOf(components, today, spend) };
-
+  const context = { window: importWindow(today), spend, zones: zonesOf(components, today, spend) };
   const events = components.filter(({ name }) => name === 'VEVENT');
-  const isException = (event: Component): boolean => propertyOf(event, 'RECURRENCE-ID') !== undefined;
-  const exceptions = new Map<string, Component[]>();
-  for (const event of events)
-    if ((!isException(event) && event.properties.has('RRULE')) || event.properties.has('RDATE'))
-      exceptions.set(textOf(event, 'UID'), []);
-  const series = events.filter(
-    (event) => !(isException(event) && exceptions.get(textOf(event, 'UID'))?.push(event)),
-  );
 
   const entries: Entry[] = [];
-  let unreadable = 0;
-  for (const event of series) {
+  let unusable = 0;
+  for (const [event, exceptions] of withExceptions(events)) {
     if (isCancelled(event)) continue;
-    const found = entriesOfSeries(event, exceptions.get(textOf(event, 'UID')) ?? [], context);
-    if (!found) unreadable++;
-    else if (entries.length + found.length > MOST_DATES) throw new ICalendarRefusal('too-many-dates');
-    else entries.push(...found);
+    const found = entriesOfEvent(event, exceptions, context);
+    if (found.length === 0) unusable++;
+    if (entries.length + found.length > MOST_DATES) throw new ICalendarRefusal('too-many-dates');
+    entries.push(...found);
   }
-  return { entries, unreadable };
+  if (entries.length === 0 && events.some((event) => WITHIN_A_DAY.test(textOf(event, 'RRULE')))) {
+    throw new ICalendarRefusal('too-many-dates');
+  }
+  return { entries, unusable };
 }

@@ -38,13 +38,17 @@ export function momentOf({ parameters, value }: Property, zones?: Zones): Moment
   return { day, time, offset: zone ? (UTC.test(zone) ? 0 : zones?.(zone, day)) : undefined };
 }
 
-export function later({ day, time = '00:00' }: Moment, minutes: number): number {
-  return dayNumber(day) * DAY_MS + (minutesOf(`+${time}`) + minutes) * MINUTE_MS;
-}
+/** The milliseconds that a moment's own clock shows, for differences. */
+export const wallClock = ({ day, time }: Moment): number =>
+  dayNumber(day) * DAY_MS + (time ? minutesOfDay(time) * MINUTE_MS : 0);
+
+export const DAY_MINUTES = 24 * 60;
+
+export const minutesOfDay = (time: Time): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 
 export function inBerlin(moment: Moment): Moment {
   if (moment.offset === undefined) return moment;
-  const instant = later(moment, -moment.offset);
+  const instant = wallClock(moment) - moment.offset * MINUTE_MS;
   return { day: berlinDay(instant), time: berlinTime(instant) };
 }
 
