@@ -1,5 +1,6 @@
 // The one place where the server's parts are chosen and put together.
 import type { Clock } from '@waste/core/days/berlin';
+import { startAccounts } from './accounts/start.ts';
 import { openDatabase, type OpenDatabase } from './database/open.ts';
 import { createApi, type Api } from './http/api.ts';
 import { healthRoute } from './http/health.ts';
@@ -14,6 +15,8 @@ import { migrations } from './migrations.ts';
 import { localGateway, type PurchaseGateway } from './purchases/gateway.ts';
 import { purchaseRoutes } from './purchases/routes.ts';
 import { clockOf, type Settings } from './settings.ts';
+import { queuedPushSender, type PushSender } from './sync/push.ts';
+import { wasteItemRoutes } from './waste-items/routes.ts';
 import { legalRoute } from './web/legal.ts';
 import { webRoutes } from './web/routes.ts';
 
@@ -22,6 +25,7 @@ export interface Parts {
   clock: Clock;
   reader: CalendarReader;
   gateway: PurchaseGateway;
+  pushSender: PushSender;
 }
 
 export interface Server extends Omit<OpenDatabase, 'close'> {
@@ -34,7 +38,12 @@ async function addFeatures(
   settings: Settings,
   parts: Partial<Parts>,
 ): Promise<void> {
-  const { clock = clockOf(settings), reader = localReader(), gateway = localGateway } = parts;
+  const {
+    clock = clockOf(settings),
+    reader = localReader(),
+    gateway = localGateway,
+    pushSender = queuedPushSender(database),
+  } = parts;
 
   // The web app's files come first, which leaves them without a rate limit.
   await webRoutes(api, settings);
@@ -42,6 +51,7 @@ async function addFeatures(
   await openApiRoute(api);
   healthRoute(api, database);
   legalRoute(api, settings);
+  wasteItemRoutes(api, database);
 
   const lookups = await openLookups(settings, clock, 'server');
   lookupRoutes(api, lookups);
@@ -54,6 +64,13 @@ async function addFeatures(
     clock,
     pageSeconds: settings.WASTE_PAGE_SECONDS,
     mostStoredBytes: settings.WASTE_UPLOADS_MB * 1024 * 1024,
+  });
+
+  await startAccounts(api, jobs, settings, {
+    database,
+    clock,
+    pushSender,
+    lookup: (query) => lookups.resolve(query),
   });
 }
 

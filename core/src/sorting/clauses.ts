@@ -24,6 +24,9 @@ const PADDING = new Set(
     the a an my where what which how do does i to go goes put throw away dispose recycle made`),
 );
 
+export const wordsLinked = (clauses: Clause[], ...links: Link[]): string[] =>
+  clauses.flatMap(({ link, words }) => (links.includes(link) ? words : []));
+
 export function clausesOf(query: string): Clause[] {
   const clauses: Clause[] = [];
   for (const part of query.split(/[()[\],;:/&+]|\s[-–]\s/)) {

@@ -20,7 +20,7 @@ const RULES: [Trait, Destination[], string][] = [
   ['soiled', ['paper'], 'Papier (verschmutzt)'],
   ['soiled', ['textiles'], 'Textilien (verschmutzt)'],
   ['coated', ['paper'], 'Papier (beschichtet)'],
-  ['large', ['residual', 'plastic'], 'Sperrmüll'],
+  ['large', ['residual', 'plastic'], 'Möbel'],
   ['small', ['bulky'], 'Restmüll'],
   ['ceramic', [...PACKAGING, 'plastic', 'metal', 'organic'], 'Keramik'],
   ['plastic', ['glass', 'paper'], 'Verpackung (Kunststoff)'],
@@ -32,7 +32,7 @@ const RULES: [Trait, Destination[], string][] = [
   ['metal', ['residual', 'plastic', 'organic'], 'Metallgegenstand'],
   ['glass', ['plastic', 'metal', 'organic', 'paper'], 'Glasgegenstand'],
   ['wood', [...PACKAGING, 'plastic', 'metal', 'organic'], 'Holzgegenstand'],
-  ['wood', ['scrap'], 'Sperrmüll'],
+  ['wood', ['scrap'], 'Möbel'],
   ['diseased', ['organic', 'green'], 'Pflanzen (krank)'],
 ];
 
@@ -42,14 +42,8 @@ const BY_MATERIAL: Partial<Record<Trait, string>> = {
   ceramic: 'Keramik',
 };
 
-export const ELECTRICAL_DEVICE = 'Elektrogerät';
-
-/** The names that these rules rely on the catalogue to have. */
-export const STAND_INS = [
-  ELECTRICAL_DEVICE,
-  ...RULES.map(([, , name]) => name),
-  ...Object.values(BY_MATERIAL),
-];
+const ELECTRICAL_DEVICE = 'Elektrogerät';
+const POLLUTANT = 'Schadstoffe';
 
 const conditionOf = ({ name }: WasteItem): Trait[] => traitsOf(wordsOf(/\((.*)\)$/.exec(name.de)?.[1] ?? ''));
 
@@ -59,13 +53,17 @@ export const fitting = (items: WasteItem[], traits: Trait[]): WasteItem | undefi
   items.find(({ name }) => !name.de.endsWith(')')) ??
   items[0];
 
+export const standInForDanger = (traits: Trait[]): string | undefined =>
+  traits.includes('electric') ? ELECTRICAL_DEVICE : traits.includes('toxic') ? POLLUTANT : undefined;
+
 /** The name of the item that speaks for this one, if its traits send it elsewhere. */
 export function standInFor(item: WasteItem, traits: Trait[]): string | undefined {
-  if (traits.includes('electric') && !isDangerous(item)) return ELECTRICAL_DEVICE;
+  const danger = standInForDanger(traits);
+  if (danger) return isDangerous(item) ? undefined : danger;
   const open = traits.filter((trait) => !conditionOf(item).includes(trait));
   return RULES.find(([trait, from]) => open.includes(trait) && from.includes(item.destination))?.[2];
 }
 
-/** The name of the item that speaks for an unknown thing, if its traits alone settle where it goes. */
-export const standInForUnknown = (traits: Trait[]): string | undefined =>
-  traits.includes('electric') ? ELECTRICAL_DEVICE : traits.map((trait) => BY_MATERIAL[trait]).find(Boolean);
+/** The name of the item that speaks for an unknown thing of a known material. */
+export const standInForMaterial = (traits: Trait[]): string | undefined =>
+  traits.map((trait) => BY_MATERIAL[trait]).find(Boolean);

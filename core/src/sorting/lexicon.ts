@@ -24,9 +24,9 @@ export interface Lexicon {
 
 /** "Tapetenreste" and "Altfett" are whatever Tapete and Fett are. */
 const EMPTY_PARTS =
-  /^alt(?=...)|(?<=..)(reste?n?|abfall(en?)?|mull|teile?|stucke?|artikel|material|produkte?|waren?|scraps|waste|pieces|offcuts|leftovers)$/;
+  /^alt(?=...)|(?<=..)(reste?n?|ruckstande?|abfall(en?)?|mull|teile?|stucke?|artikel|material|produkte?|waren?|scraps|waste|pieces|offcuts|leftovers)$/;
 
-export const withoutCondition = (name: string): string => name.replace(/ \(.*\)$/, '');
+const withoutCondition = (name: string): string => name.replace(/ \(.*\)$/, '');
 export const keyOf = (name: string): string => joined(wordsOf(withoutCondition(name)));
 
 export function createLexicon(items: WasteItem[]): Lexicon {
@@ -69,6 +69,7 @@ export function createLexicon(items: WasteItem[]): Lexicon {
 
   /** Only where all near spellings agree. In a short word, one other letter is another word: Kanne, Karre. */
   function misspelt(word: string, edits: number): Meaning | undefined {
+    if (word.length < 5) return undefined;
     spellings ??= SearchableMap.from(byKey);
     const near = [...spellings.fuzzyGet(word, edits).keys()].filter(
       (key) => key[0] === word[0] && key.length >= 5 && (word.length >= 7 || key.length !== word.length),
@@ -86,7 +87,9 @@ export function createLexicon(items: WasteItem[]): Lexicon {
       (word.length >= 8 ? misspelt(word, 1) : undefined) ??
       (bare && { ...bare, listed: false }) ??
       compound(word) ??
-      (word.length >= 5 ? misspelt(word, word.length >= 10 ? 2 : 1) : undefined)
+      misspelt(word, word.length >= 10 ? 2 : 1) ??
+      misspelt(word.replace(/e?n$|s$/, ''), 1) ??
+      misspelt(word.replace(/n$/, ''), 1)
     );
   }
 

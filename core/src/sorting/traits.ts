@@ -1,10 +1,12 @@
 // The words that say what state a thing is in or what it is made of, as `wordsOf` spells them.
+import { wordsLinked, type Clause } from './clauses.ts';
 
 const adjective = (stems: string): RegExp => new RegExp(`^(${stems})(e[mnrs]?)?$`);
 
 const TRAITS = {
   electric:
     /^(elektr|electr|akku|batter(ie|y)|solar|digital|blink|leucht|beleucht|beheiz|ferngesteu|(wieder)?aufladbar|kabellos|sprechend|singend|motoris|netzbetr|strombetr)|^(e|led|leds|usb|funk|smart|wlan|wifi|bluetooth|heiz|lade|strom|sound|cordless|wireless|rechargeable|heated|powered|flashing|talking|musical)$/,
+  toxic: /^(blei|schadstoff|gefahr(en)?(stoff|symbol))(haltig|belastet|$)|^(giftig|atzend|toxic|corrosive)/,
   empty: adjective(
     'leer|(rest)?entleert|geleert|ausgeleert|pinselrein|spachtelrein|loffelrein|tropffrei|empty|emptied',
   ),
@@ -55,3 +57,20 @@ const ADJECTIVE_LIKE =
 /** Whether a word describes a thing rather than names one. */
 export const describes = (word: string): boolean =>
   PLAIN.test(word) || ADJECTIVE_LIKE.test(word) || traitsOf([word]).length > 0;
+
+/** Harmless in "Musikheft", but not in "Karte mit Musik". */
+const NEEDS_POWER = /^(licht|musik|ton|chip|sensor|lights?|music|sounds?)$/;
+
+/** The traits of a thing, from the words around its name and from what it comes with and without. */
+export function traitsAround(words: string[], clauses: Clause[]): Trait[] {
+  const traits = new Set(traitsOf(words));
+  const included = wordsLinked(clauses, 'with');
+  const missing = traitsOf(wordsLinked(clauses, 'without'));
+  if (included.some((word) => NEEDS_POWER.test(word))) traits.add('electric');
+  if (included.some((word) => /.reste?n?$/.test(word))) traits.add('full').add('soiled');
+  if (missing.includes('full')) traits.add('empty');
+  if (missing.includes('empty') || missing.includes('dried')) traits.add('full');
+  if (traits.has('dried')) traits.delete('full');
+  if (traits.has('full')) traits.delete('empty');
+  return [...traits];
+}
