@@ -11,7 +11,8 @@ const environmentSchema = object({
   PORT: wholeNumber.min(0).max(65_535).default(8080),
   PUBLIC_URL: optional.matches(/^https?:\/\/[^/]+\/?$/, 'PUBLIC_URL must look like https://example.org'),
   DATABASE_URL: optional,
-  SMTP_URL: optional,
+  SMTP_URL: optional.matches(/^smtps?:\/\/./, 'SMTP_URL must start with smtp:// or smtps://'),
+  MAIL_FROM: optional,
   WASTE_DATA_DIR: optional.default(envPaths('waste-calendar', { suffix: '' }).data),
   WASTE_TODAY: optional.test(
     'day',
