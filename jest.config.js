@@ -6,7 +6,34 @@ const onNode = (name) => ({
   transform: { '\\.ts$': ['babel-jest', { configFile: false, presets: ['@babel/preset-typescript'] }] },
 });
 
+const onPhone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  rootDir: `${import.meta.dirname}/app`,
+  roots: ['<rootDir>/src'],
+  testEnvironment: '<rootDir>/src/test/environment.js',
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['<rootDir>/src/test/mock-native.ts', '<rootDir>/src/features/reminders/test/mock-native.ts'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^lucide-react-native/icons/(.*)$': '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
+    ],
+  },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|sonner-native|@exodus))',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+});
+
 export default {
-  testTimeout: 60_000,
-  projects: ['core', 'providers', 'reader', 'server', 'e2e'].map(onNode),
+  testTimeout: 120_000,
+  projects: [
+    ...['core', 'providers', 'reader', 'server', 'e2e'].map(onNode),
+    ...['ios', 'android'].map(onPhone),
+  ],
 };

@@ -37,6 +37,10 @@ export interface Profile {
   /** Addresses are listed by this, lowest first. */
   position: number;
   reminder: ReminderSetting;
+  /** Its town had no dates by address, and the resident is to be told when it has. */
+  awaitsProvider: boolean;
+  /** The resident knows that their provider lacks some bins. */
+  missingBinsSeen: boolean;
   /** Final: a deleted address keeps no other record and takes no further change. */
   deleted: true;
 }

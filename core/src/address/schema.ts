@@ -39,6 +39,8 @@ const RECORDS: Record<TableName, Schema | Map<string, Schema>> = {
   profile: new Map<string, Schema>([
     ['label', text.min(1).max(30)],
     ['position', number()],
+    ['awaitsProvider', boolean()],
+    ['missingBinsSeen', boolean()],
     ['deleted', yes],
     [
       'location',

@@ -2,7 +2,7 @@ import type { Category } from '../bins/category.ts';
 import { addDays, daysBetween, type Day } from '../days/day.ts';
 import type { Schedule, ScheduledCollection } from './schedule.ts';
 
-const WARNING_DAYS = 21;
+export const WARNING_DAYS = 21;
 /** Organic is left out: garden waste and Christmas trees have seasons. */
 const YEAR_ROUND: Category[] = ['residual', 'paper', 'packaging'];
 /** More than the longest usual rhythm of eight weeks. */

@@ -50,10 +50,6 @@ export const setDone = (addressId: string, day: Day, done: boolean): Change[] =>
   { addressId, table: 'done', key: day, value: done || null },
 ];
 
-export const dismissNotices = (address: Address): Change[] =>
-  liveRecords(address.notices).map(([key]) => ({
-    addressId: address.id,
-    table: 'notices',
-    key,
-    value: null,
-  }));
+/** Dismisses all notices, or takes back all moves and deletions. */
+export const clearTable = (address: Address, table: 'notices' | 'edits'): Change[] =>
+  liveRecords<unknown>(address[table]).map(([key]) => ({ addressId: address.id, table, key, value: null }));

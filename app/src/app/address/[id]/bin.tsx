@@ -1,0 +1,4 @@
+import { BinScreen } from '@/features/bins/BinScreen';
+import { withAddress } from '@/ui/WithAddress';
+
+export default withAddress(BinScreen);

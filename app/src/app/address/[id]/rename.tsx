@@ -1,0 +1,4 @@
+import { RenameScreen } from '@/features/addresses/RenameScreen';
+import { withAddress } from '@/ui/WithAddress';
+
+export default withAddress(RenameScreen);

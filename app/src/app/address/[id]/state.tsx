@@ -1,0 +1,4 @@
+import { StateScreen } from '@/features/addresses/StateScreen';
+import { withAddress } from '@/ui/WithAddress';
+
+export default withAddress(StateScreen);

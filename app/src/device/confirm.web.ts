@@ -1,0 +1,2 @@
+export const confirm = async (question: string, _yes: string, _no: string): Promise<boolean> =>
+  window.confirm(question);
