@@ -18,6 +18,9 @@ export interface PdfPage {
   handle: number;
 }
 
+/** Loads a page anew for each use, because a loaded page holds on to its unpacked pictures. */
+export type PageLoader = () => PdfPage & Disposable;
+
 /** Each document gets an instance of its own, whose memory goes when the document is dropped. */
 export async function startPdfium(): Promise<Pdfium> {
   const wasm = await readFile(createRequire(import.meta.url).resolve('@embedpdf/pdfium/pdfium.wasm'));

@@ -8,7 +8,7 @@ import { type Picture, sizeWithArea } from '../picture.ts';
 import { type Glyph, glyphsOf, type View } from './glyphs.ts';
 import { legibleGlyphs } from './legible.ts';
 import { refuseHugePictures, without } from './objects.ts';
-import type { PdfPage } from './pdfium.ts';
+import type { PageLoader, PdfPage } from './pdfium.ts';
 import { render } from './render.ts';
 import { visibleWords } from './visible.ts';
 import { type PrintedWord, withoutOverprint, wordsFrom } from './words.ts';
@@ -19,8 +19,7 @@ const SCAN_AREA = 7_000_000;
 /** A scanner's stamp or a page number. */
 const NEXT_TO_NO_WORDS = 40;
 
-/** `load` gives the page anew each time, because a loaded page holds on to its unpacked pictures. */
-export async function readPdfPage(load: () => PdfPage & Disposable): Promise<Page> {
+export async function readPdfPage(load: PageLoader): Promise<Page> {
   using page = load();
   refuseHugePictures(page);
   const { view, glyphs, printed } = uprightText(page);
@@ -64,7 +63,7 @@ function isScan(picture: Picture, words: Word[]): boolean {
 }
 
 /** Recognises the page without its own text, which is known and would only take time. */
-async function addOcr(load: () => PdfPage & Disposable, view: View, { picture, words }: Page): Promise<Page> {
+async function addOcr(load: PageLoader, view: View, { picture, words }: Page): Promise<Page> {
   using page = load();
   const known = legibleGlyphs(glyphsOf(page, view)).map(({ object }) => object);
   const found = await readText(without(page, new Set(known), () => render(page, view)));
