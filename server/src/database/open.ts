@@ -3,6 +3,7 @@ import type { PgBoss } from 'pg-boss';
 import { startJobs } from '../jobs/jobs.ts';
 import type { Settings } from '../settings.ts';
 import type { Database } from './database.ts';
+import { isOutage } from './faults.ts';
 import { migrate, type Migrations } from './migrate.ts';
 
 export interface OpenDatabase {
@@ -25,6 +26,9 @@ export async function openDatabase(
     return { database, jobs, close: () => jobs.stop({ timeout: 10_000 }).finally(driver.close) };
   } catch (error) {
     await driver.close();
-    throw error;
+    if (!isOutage(error as Error)) throw error;
+    throw new Error(`The database at DATABASE_URL cannot be reached. ${(error as Error).message}`, {
+      cause: error,
+    });
   }
 }

@@ -3,7 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import type { PgBoss } from 'pg-boss';
 import { object, string } from 'yup';
 import type { Api } from '../http/api.ts';
-import { deviceOf } from '../purchases/device.ts';
+import { deviceOf, security } from '../purchases/device.ts';
 import type { Shop } from '../purchases/routes.ts';
 import { createJob, endJob, failOverdueJobs, lockJob, viewOf } from './jobs.ts';
 import { payForJob } from './payment.ts';
@@ -30,7 +30,10 @@ export async function importRoutes(api: Api, jobs: PgBoss, parts: Shop & Storage
 
   api.put(
     '/api/imports/:id',
-    { schema: { summary: 'Start an import under a new id', params, body: newImportSchema }, config: hourly },
+    {
+      schema: { summary: 'Start an import under a new id', security, params, body: newImportSchema },
+      config: hourly,
+    },
     (request) =>
       answer(request, (imports) =>
         createJob(imports, deviceOf(request), request.params.id, request.body.fileKind),
@@ -39,14 +42,17 @@ export async function importRoutes(api: Api, jobs: PgBoss, parts: Shop & Storage
 
   api.post(
     '/api/imports/:id/purchase',
-    { schema: { summary: 'Pay, or use an unused purchase', params, body: paymentSchema } },
+    { schema: { summary: 'Pay, or use an unused purchase', security, params, body: paymentSchema } },
     async (request) =>
       viewOf(await payForJob(parts, deviceOf(request), request.params.id, request.body.priceCents)),
   );
 
   api.post(
     '/api/imports/:id/extract-calendar',
-    { schema: { summary: 'Read the uploaded files', params, body: readRequestSchema }, config: hourly },
+    {
+      schema: { summary: 'Read the uploaded files', security, params, body: readRequestSchema },
+      config: hourly,
+    },
     async (request) => {
       const job = await requestReading(database, deviceOf(request), request.params.id, request.body);
       await queue.add(job.run_id as string);
@@ -56,7 +62,7 @@ export async function importRoutes(api: Api, jobs: PgBoss, parts: Shop & Storage
 
   api.get(
     '/api/imports/:id',
-    { schema: { summary: 'The state of an import, and what was read', params } },
+    { schema: { summary: 'The state of an import, and what was read', security, params } },
     (request) =>
       answer(request, async (imports) => {
         await failOverdueJobs(imports);
@@ -66,7 +72,7 @@ export async function importRoutes(api: Api, jobs: PgBoss, parts: Shop & Storage
 
   api.delete(
     '/api/imports/:id',
-    { schema: { summary: 'End an import and delete its files', params } },
+    { schema: { summary: 'End an import and delete its files', security, params } },
     (request) =>
       answer(request, async (imports) => {
         const job = await lockJob(imports, request.params.id);

@@ -6,7 +6,7 @@ import { object, string } from 'yup';
 import type { Database } from '../database/database.ts';
 import { ApiError, notFound } from '../http/api-error.ts';
 import type { Api } from '../http/api.ts';
-import { deviceOf } from '../purchases/device.ts';
+import { deviceOf, security } from '../purchases/device.ts';
 import { ImportFailure, type CalendarReader } from './calendar-reader.ts';
 import { changeJob, lockJob, viewOf } from './jobs.ts';
 import { asDevice, asImporter, type Imports, type JobRow } from './tables.ts';
@@ -118,7 +118,11 @@ export function fileRoutes(api: Api, storage: Storage): void {
   api.put(
     '/api/imports/:id/files/:number',
     {
-      schema: { summary: 'Upload the PDF or a photo as the body. Files count from 0', params: fileParams },
+      schema: {
+        summary: 'Upload the PDF or a photo as the body. Files count from 0',
+        security,
+        params: fileParams,
+      },
       bodyLimit: MOST_FILE_BYTES,
       config: { rateLimit: { max: 100, timeWindow: '1 hour' } },
       onRequest: uploadGate(),
@@ -135,7 +139,7 @@ export function fileRoutes(api: Api, storage: Storage): void {
 
   api.get(
     '/api/imports/:id/pages/:number',
-    { schema: { summary: 'A page that was read, as a JPEG', params: fileParams } },
+    { schema: { summary: 'A page that was read, as a JPEG', security, params: fileParams } },
     async (request, reply) => {
       const { id, number } = request.params;
       const preview = await asDevice(storage.database, { device: deviceOf(request) }, (imports) =>

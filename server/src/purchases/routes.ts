@@ -3,7 +3,7 @@ import { object, string } from 'yup';
 import type { Database } from '../database/database.ts';
 import { ApiError, notFound } from '../http/api-error.ts';
 import type { Api } from '../http/api.ts';
-import { deviceOf } from './device.ts';
+import { deviceOf, security } from './device.ts';
 import type { PurchaseGateway } from './gateway.ts';
 import { findPurchase, movePurchase, unusedPurchases } from './ledger.ts';
 import { asBuyer } from './tables.ts';
@@ -46,12 +46,18 @@ async function refund({ database, gateway }: Shop, device: string, id: string): 
 export function purchaseRoutes(api: Api, shop: Shop): void {
   api.get(
     '/api/purchases',
-    { schema: { summary: "The price, and this device's unused purchases" } },
+    { schema: { summary: "The price, and this device's unused purchases", security } },
     (request) => offerFor(shop, deviceOf(request)),
   );
   api.post(
     '/api/purchases/:id/refund',
-    { schema: { summary: 'Refund an unused purchase', params: object({ id: string().uuid().required() }) } },
+    {
+      schema: {
+        summary: 'Refund an unused purchase',
+        security,
+        params: object({ id: string().uuid().required() }),
+      },
+    },
     (request) => refund(shop, deviceOf(request), request.params.id),
   );
 }
