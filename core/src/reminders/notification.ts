@@ -21,6 +21,10 @@ export interface PlannedNotification extends Words {
 export const isReminder = ({ kind }: PlannedNotification): boolean =>
   kind === 'evening' || kind === 'morning' || kind === 'snooze';
 
+/** The app's route for an address's day, which a notification or widget opens. */
+export const pathToDay = (addressId: string, day?: Day): string =>
+  `/?address=${addressId}${day ? `&day=${day}` : ''}`;
+
 /** The system's store of notifications that have yet to ring. */
 export interface NotificationCentre {
   pending(): Promise<PlannedNotification[]>;

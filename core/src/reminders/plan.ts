@@ -3,6 +3,7 @@ import type { Address, Household } from '../address/records.ts';
 import { berlinDay, berlinInstant, HOUR_MS, type Instant } from '../days/berlin.ts';
 import { addDays, DAY_MS, type Day } from '../days/day.ts';
 import { formatDate } from '../days/format.ts';
+import { lastKnownDay, WARNING_DAYS } from '../schedule/horizon.ts';
 import { scheduleOf } from '../schedule/schedule.ts';
 import type { Translator } from '../texts/translate.ts';
 import { daysToRemind, remindersOf, remindsBy, type Reminder } from './due.ts';
@@ -20,8 +21,8 @@ export interface Situation {
   now: Instant;
   t: Translator;
   limits: SystemLimits;
-  /** The resident has the app or a notification in hand, which a background run has not. */
-  inUse: boolean;
+  /** When the resident last had the app or a notification in hand. A background run does not count. */
+  lastUse: Day;
   /** A press of "In an hour" that is not pending yet. */
   snooze?: Snooze;
 }
@@ -36,7 +37,6 @@ interface Warning {
 
 type Entry = Reminder | Warning;
 
-const WARN_DAYS_BEFORE_DATES_END = 21;
 const WARN_BEFORE_PLAN_ENDS_MS = 3 * DAY_MS;
 /** Reminders ring on whole minutes, so this puts a warning after one and before the next. */
 const JUST_AFTER_MS = 30_000;
@@ -59,23 +59,22 @@ function snoozesOf(address: Address, snoozes: Snooze[], today: Day): Reminder[] 
 }
 
 function datesEndWarnings(address: Address, reminders: Reminder[]): Warning[] {
-  const until = scheduleOf(address).collections.at(-1)?.date;
+  const until = lastKnownDay(scheduleOf(address));
   if (!until) return [];
   const { time } = reminderOf(address);
-  const last = Math.max(berlinInstant(until, time), reminders.at(-1)?.at ?? 0);
-  const early = berlinInstant(addDays(until, -WARN_DAYS_BEFORE_DATES_END), time);
+  const lastReminder = reminders.filter(({ date }) => date <= until).at(-1);
+  const last = Math.max(berlinInstant(until, time), lastReminder?.at ?? 0);
+  const early = berlinInstant(addDays(until, -WARNING_DAYS), time);
   return [
     { kind: 'datesEnding', at: early + JUST_AFTER_MS, address, until },
     { kind: 'datesEnded', at: last + JUST_AFTER_MS, address, until },
   ];
 }
 
-function hibernationWarning({ limits, inUse, now }: Situation, pending: PlannedNotification[]): Warning[] {
+function hibernationWarning({ limits, lastUse }: Situation): Warning[] {
   if (!limits.warnOfSleepAfterDays) return [];
-  const at = inUse
-    ? berlinInstant(addDays(berlinDay(now), limits.warnOfSleepAfterDays), EVENING) + JUST_AFTER_MS
-    : pending.find(({ kind }) => kind === 'hibernation')?.at;
-  return at ? [{ kind: 'hibernation', at }] : [];
+  const day = addDays(lastUse, limits.warnOfSleepAfterDays);
+  return [{ kind: 'hibernation', at: berlinInstant(day, EVENING) + JUST_AFTER_MS }];
 }
 
 /** Everything that should ring from now on, if the system had no limits. */
@@ -93,11 +92,11 @@ function entriesOf(situation: Situation, pending: PlannedNotification[]): Entry[
     .flatMap((address): Entry[] => {
       const reminders = remindersOf(address, midnight);
       return [...reminders, ...snoozesOf(address, snoozes, today), ...datesEndWarnings(address, reminders)];
-    })
-    .filter((entry) => entry.at >= midnight && hasYetToRing(entry));
+    });
   const lastAt = entries.reduce((latest, { at }) => Math.max(latest, at), 0);
-  const asleep = hibernationWarning(situation, pending).filter(({ at }) => at < lastAt);
-  return [...entries, ...asleep].sort((a, b) => a.at - b.at);
+  return [...entries, ...hibernationWarning(situation).filter(({ at }) => at < lastAt)]
+    .filter((entry) => entry.at >= midnight && hasYetToRing(entry))
+    .sort((a, b) => a.at - b.at);
 }
 
 /** The soonest entries that fit, and after them a warning if any did not. */

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../days/berlin.ts';
-import type { NotificationCentre, PlannedNotification } from './notification.ts';
+import { isReminder, type NotificationCentre, type PlannedNotification } from './notification.ts';
 import { planNotifications, warningNotification, type Situation } from './plan.ts';
 
 export interface Replanning extends Situation {
@@ -30,14 +30,15 @@ export async function replan(centre: NotificationCentre, situation: Replanning):
   if (!allowed) {
     // What is still right stays, and rings if the permission comes back without the app being opened.
     const isWrong = (old: PlannedNotification): boolean =>
-      !planned.has(old.id) || (old.kind !== 'planEnding' && !isSame(old, planned.get(old.id)));
+      !planned.has(old.id) || (isReminder(old) && !isSame(old, planned.get(old.id)));
     for (const { id } of pending.filter(isWrong)) await centre.cancel(id);
     return;
   }
 
   const writes = plan.filter((next) => rearm || !isSame(next, held.get(next.id)));
   const stale = pending.filter(({ id, kind }) => kind !== 'interrupted' && !planned.has(id));
-  const firstAffected = Math.min(...[...writes, ...stale].map(({ at }) => at));
+  const replaced = writes.flatMap(({ id }) => held.get(id) ?? []);
+  const firstAffected = Math.min(...[...writes, ...replaced, ...stale].map(({ at }) => at));
   const guard = warningNotification(
     { kind: 'interrupted', at: Math.max(firstAffected - MINUTE_MS, now + 5 * MINUTE_MS) },
     t,
@@ -48,7 +49,8 @@ export async function replan(centre: NotificationCentre, situation: Replanning):
     held.delete(id);
   }
 
-  for (const next of writes.length > 0 ? [guard, ...writes] : []) {
+  const takesSteps = writes.length + stale.length > 1;
+  for (const next of takesSteps ? [guard, ...writes] : writes) {
     const makesRoom = held.size >= limits.capacity && !held.has(next.id) && stale.pop();
     if (makesRoom) await cancel(makesRoom.id);
     await centre.schedule(next);

@@ -3,6 +3,7 @@ import type { Address } from '../address/records.ts';
 import { berlinDay, berlinInstant, type Instant } from '../days/berlin.ts';
 import { addDays, type Day } from '../days/day.ts';
 import { capitalise, formatShortDay, relativeDay } from '../days/format.ts';
+import { pathToDay } from '../reminders/notification.ts';
 import { binNames, isSample, stopOf } from '../reminders/words.ts';
 import { collectionDays, scheduleOf, type CollectionDay } from '../schedule/schedule.ts';
 import type { Translator } from '../texts/translate.ts';
@@ -42,8 +43,10 @@ const TIMELINE_DAYS = 180;
 function remarkOf(address: Address, { date, collections }: CollectionDay, t: Translator): string {
   const stops = collections.filter(({ place }) => place).map(stopOf);
   return [
+    isSample(address, collections) && t('common.sampleData'),
     collections.some(({ holiday }) => holiday) && t('widget.mayMove'),
     collections.some(({ uncertain, unconfirmed }) => uncertain || unconfirmed) && t('widget.unsure'),
+    collections.some(({ shiftedFrom }) => shiftedFrom) && t('widget.moved'),
     address.done[date] && t('widget.done'),
     stops.length > 0 && t('widget.bring', { stops: stops.join('; ') }),
   ]
@@ -66,9 +69,8 @@ const messageView = (
 function viewOf(address: Address, upcoming: CollectionDay[], today: Day, t: Translator): WidgetView {
   const days = upcoming.slice(0, DAYS_SHOWN);
   if (!days[0]) return messageView(labelOf(address), 'noDates', t);
-  const sample = days.some(({ collections }) => isSample(address, collections));
   return {
-    heading: sample ? `${t('common.sampleData')} · ${labelOf(address)}` : labelOf(address),
+    heading: labelOf(address),
     days: days.map((day) => ({
       relative: capitalise(relativeDay(day.date, today, t)),
       date: formatShortDay(day.date, t),
@@ -78,7 +80,7 @@ function viewOf(address: Address, upcoming: CollectionDay[], today: Day, t: Tran
     })),
     message: '',
     hint: '',
-    path: `/?address=${address.id}&day=${days[0].date}`,
+    path: pathToDay(address.id, days[0].date),
   };
 }
 
