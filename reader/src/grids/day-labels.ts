@@ -1,0 +1,42 @@
+import { boxOf } from '../geometry.ts';
+import type { Word } from '../page/page.ts';
+import { commonest, shareOf } from '../statistics.ts';
+import { weekdayNamed } from '../text/calendar-words.ts';
+import { partOf } from '../text/phrases.ts';
+import { LONGEST_MONTH, type DayNumber, type WeekdayName } from './grid.ts';
+
+const WEEKDAY = '(?:M[oOiI]|D[iIoO]|F[rR]|S[aAoO])(?:[a-z]+(?:tag|woch)|(?![a-z]))[.,]*';
+const GLUED = [
+  new RegExp(`^(\\d\\d?\\.?)(${WEEKDAY})`),
+  new RegExp(`^(${WEEKDAY})(\\d\\d?(?!\\d)\\.?)(?!\\d)`),
+];
+
+/** Splits "12Mo" and "Mo12Bio" into their parts. */
+export const withLabelsApart = (words: Word[]): Word[] =>
+  words.flatMap((word) => {
+    const match = GLUED.map((pattern) => pattern.exec(word.text)).find(Boolean);
+    if (!match) return [word];
+    const cuts = [0, match[1]!.length, match[0].length, word.text.length];
+    return [0, 1, 2].map((i) => partOf(word, cuts[i]!, cuts[i + 1]!)).filter(({ text }) => text);
+  });
+
+export const dayNumbersOf = (words: Word[]): DayNumber[] =>
+  words.flatMap((word) => {
+    const day = Number(/^(\d\d?)[.*|]?$/.exec(word.text)?.[1]);
+    return day >= 1 && day <= LONGEST_MONTH ? [{ ...boxOf(word), day }] : [];
+  });
+
+export const weekdayNamesOf = (words: Word[]): WeekdayName[] =>
+  words.flatMap((word) => {
+    const weekday = /^\p{L}+[.,]*$/u.test(word.text) ? weekdayNamed(word.text) : null;
+    return weekday === null ? [] : [{ ...boxOf(word), weekday }];
+  });
+
+const FEWEST_WEEKDAYS = 4;
+
+/** The weekday of the 1st, if most of these days agree on it. */
+export function firstWeekdayOf(days: { day: number; weekday: number }[]): number | null {
+  const votes = days.map(({ day, weekday }) => (weekday - (day - 1) + 35) % 7);
+  const winner = commonest(votes) ?? null;
+  return votes.length >= FEWEST_WEEKDAYS && shareOf(votes, (vote) => vote === winner) > 0.5 ? winner : null;
+}

@@ -1,0 +1,89 @@
+import type { DatedCell } from '../dates/grid-days.ts';
+import { areaOf, boxOf, sharedArea } from '../geometry.ts';
+import { containsCentre, grown, type Box } from '../page/box.ts';
+import type { Word } from '../page/page.ts';
+import type { Picture } from '../page/picture.ts';
+import { leastBy } from '../statistics.ts';
+import { linesOf, phrasesOf } from '../text/phrases.ts';
+import { colourOf } from './colour.ts';
+import { drawnFigures, filledFigures, inkColour, type Figure } from './figures.ts';
+import type { Mark, MarkedDay } from './mark.ts';
+import { patchesOf, type Patch } from './patches.ts';
+import { Samples } from './samples.ts';
+import { shadingOf, type PaintedCell } from './shading.ts';
+
+/** In text heights. It keeps a cell's rules and its neighbours' colours out. */
+const MARGIN = 0.1;
+const WHITE = colourOf([255, 255, 255]);
+
+/** Symbols such as ● are looked at, not read. */
+export const isText = ({ text }: Word): boolean => /[\p{L}\p{N}=/+,&-]/u.test(text);
+
+/** Finds what stands in each cell: fills, icons and words. */
+export function markedDays(
+  cells: DatedCell[],
+  words: Word[],
+  picture: Picture,
+  textHeight: number,
+): MarkedDay[] {
+  const painted = cells.map((cell) => {
+    const samples = new Samples(picture, grown(cell, -MARGIN * textHeight), textHeight);
+    return { ...cell, samples, patches: patchesOf(samples, textHeight) };
+  });
+  const shading = shadingOf(painted);
+  const texts = words.filter(isText);
+  return painted.map((cell) => {
+    const own = texts.filter((word) => containsCentre(cell, word) && !isOnLabel(cell, word));
+    const marks = marksOf(cell, own, shading, textHeight).sort((a, b) => a.left - b.left);
+    return { ...boxOf(cell), date: cell.date, confidence: cell.confidence, marks };
+  });
+}
+
+const isOnLabel = ({ labels }: DatedCell, box: Box): boolean =>
+  labels.some((label) => sharedArea(label, box) > 0.5 * areaOf(box));
+
+function marksOf(
+  cell: PaintedCell & { samples: Samples },
+  words: Word[],
+  shading: Set<Patch>,
+  textHeight: number,
+): Mark[] {
+  const { samples, patches, labels } = cell;
+  const grounds = patches.filter((patch) => shading.has(patch)).map(({ colour }) => colour);
+  const isStroke = (patch: Patch): boolean =>
+    [...words, ...labels].some(
+      (word) => sharedArea(word, patch) > 0.9 * areaOf(patch) && patch.area < 0.4 * areaOf(word),
+    );
+  const fills = patches.filter((patch) => !shading.has(patch) && !isStroke(patch));
+  const filled = filledFigures(samples, fills, textHeight);
+  const explained = [...filled, ...words, ...labels].map((box) => grown(box, 1.5 * samples.step));
+  const drawn = grounds.length > 0 ? drawnFigures(samples, grounds, explained, textHeight) : [];
+
+  const fillUnder = (word: Word): Figure | undefined =>
+    leastBy(
+      filled.filter((figure) => containsCentre(figure, word)),
+      areaOf,
+    );
+  const wordsOn = Map.groupBy(words, fillUnder);
+  const markOf = (box: Box, own: Word[]): Omit<Mark, 'colour' | 'figure'> => ({
+    ...boxOf(box),
+    text: linesOf(own)
+      .flatMap((line) => line.map(({ text }) => text))
+      .join(' '),
+    confidence: Math.min(1, ...own.map(({ confidence }) => confidence)),
+    isOnLabel: labels.some((label) => containsCentre(box, label)),
+    heads: [],
+  });
+  return [
+    ...[...filled, ...drawn].map((figure) => ({
+      ...markOf(figure, wordsOn.get(figure) ?? []),
+      colour: figure.colour,
+      figure,
+    })),
+    ...phrasesOf(wordsOn.get(undefined) ?? [], 0.5).map((phrase) => ({
+      ...markOf(phrase, phrase.words),
+      colour: inkColour(samples, samples.within(phrase), grounds[0] ?? WHITE),
+      figure: null,
+    })),
+  ];
+}

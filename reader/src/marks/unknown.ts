@@ -1,0 +1,41 @@
+import { weekdayOf } from '@waste/core/days/day';
+import { clusters, shareOf } from '../statistics.ts';
+import { namesHoliday, plain, SUNDAY } from '../text/calendar-words.ts';
+import { toursIn } from '../text/tours.ts';
+import { difference, SAME_INK } from './colour.ts';
+import { likeness } from './figures.ts';
+import type { Mark, MarkedDay } from './mark.ts';
+
+export interface MarkOnDay {
+  mark: Mark;
+  day: MarkedDay;
+}
+
+const FEWEST_DAYS = 3;
+const MOST_QUESTIONS = 10;
+
+/** The letters of a mark without its tours. */
+export const lettersOf = ({ text }: Mark): string =>
+  /^[\d\W]*$/.test(text) ? '' : text.replace(/[\d\s/,+-]+$/, '');
+
+function areAlike(a: Mark, b: Mark): boolean {
+  if (plain(lettersOf(a)) !== plain(lettersOf(b))) return false;
+  if (lettersOf(a).length > 1) return true;
+  const areDrawings = a.figure && b.figure && !a.figure.isFilled && !b.figure.isFilled;
+  return (
+    difference(a.colour, b.colour) < 2 * SAME_INK && (!areDrawings || likeness(a.figure!, b.figure!) > 0.6)
+  );
+}
+
+/** The recurring marks that nothing explains, the commonest first. */
+export function unknownMarks<T extends MarkOnDay>(unexplained: T[]): [T, ...T[]][] {
+  const candidates = unexplained.filter(({ mark, day }) => {
+    const isLooseCode = !mark.figure?.isFilled && mark.text !== '' && toursIn(mark.text);
+    return !isLooseCode && !day.marks.some(({ text }) => namesHoliday(text));
+  });
+  return clusters(candidates, (a, b) => areAlike(a.mark, b.mark))
+    .filter((group) => new Set(group.map(({ day }) => day.date)).size >= FEWEST_DAYS)
+    .filter((group) => shareOf(group, ({ day }) => weekdayOf(day.date) === SUNDAY) < 0.08)
+    .sort((a, b) => b.length - a.length)
+    .slice(0, MOST_QUESTIONS);
+}
