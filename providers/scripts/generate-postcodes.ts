@@ -1,49 +1,76 @@
 // Writes src/places/postcodes.json: node providers/scripts/generate-postcodes.ts
+// The postcode list has names and no keys, so each name goes to the namesake nearest to its neighbours.
 import { writeFileSync } from 'node:fs';
-import { shortKey } from '../src/matching/match-place.ts';
-import { readAreas, readPlacesByPostcode, type Point } from './sources.ts';
+import { closest } from '../src/matching/entry.ts';
+import { regionInitial, shortKey } from '../src/matching/match-place.ts';
+import { apart, NAMED_AREAS, type NamedArea } from './municipalities.ts';
+import { readPlacesByPostcode } from './sources.ts';
 
 const ATTRIBUTION =
   'Postcodes: © OpenStreetMap contributors, via suche-postleitzahl.org, ODbL 1.0. ' +
-  'Municipality keys: © GeoBasis-DE / BKG (VG250), GeoNutzV. This table is under the ODbL 1.0.';
+  'Keys: © GeoBasis-DE / BKG (VG250, GeoNutzV) and GeoNames (CC BY 4.0). This table is under the ODbL 1.0.';
 
-const towns = readAreas('gemeinden').map(({ key, name, rings }) => {
-  const points = rings.flat();
-  const mean = (axis: 0 | 1): number => points.reduce((sum, point) => sum + point[axis], 0) / points.length;
-  return {
-    key: key.replace(/^0315[26]/, '03159').replace('16056000', '16063105'),
-    name,
-    centre: [mean(0), mean(1)] as Point,
+/** Postcodes that the list lacks, or names too briefly to tell from a namesake next door. */
+const CORRECTIONS = {
+  35285: ['Gemünden (Wohra)'],
+  60315: ['Frankfurt am Main'],
+  81248: ['München'],
+  84416: ['Inning am Holz', 'Taufkirchen (Vils)'],
+};
+
+const NEIGHBOURS = 7;
+// In degrees of distance.
+const OTHER_REGION_COSTS = 0.4;
+const UNNAMED_REGION_COSTS = 0.08;
+const UNINCORPORATED_COSTS = 0.5;
+
+const byName = Map.groupBy(NAMED_AREAS, ({ name }) => shortKey(name));
+
+const rows = Object.entries({ ...readPlacesByPostcode(), ...CORRECTIONS })
+  // A Sorbian name follows the German one after a dash.
+  .flatMap(([postcode, names]) => names.map((name) => ({ postcode, name: name.replace(/ - .*/, '') })))
+  .map((row) => ({ ...row, namesakes: byName.get(shortKey(row.name)) ?? [] }))
+  .sort((a, b) => a.postcode.localeCompare(b.postcode));
+
+const isUnique = (namesakes: NamedArea[]): boolean => new Set(namesakes.map(({ key }) => key)).size === 1;
+const anchors = rows.filter(({ namesakes }) => isUnique(namesakes));
+
+function areaOf({ postcode, name, namesakes }: (typeof rows)[number]): NamedArea | undefined {
+  if (isUnique(namesakes)) return namesakes[0];
+  const neighbours = closest(
+    anchors,
+    (anchor) => Math.abs(Number(anchor.postcode) - Number(postcode)),
+    NEIGHBOURS,
+  );
+  const cost = ({ centre, unincorporated, name: official }: NamedArea): number => {
+    const distances = neighbours.map(({ namesakes: [other] }) => apart(other?.centre ?? centre, centre));
+    // The third nearest, because consecutive postcodes sometimes jump across a border.
+    const [, , distance = 0] = distances.sort((a, b) => a - b);
+    // The postcode list often leaves a region out, so only one that it gives says much.
+    const regionCosts = regionInitial(name) ? OTHER_REGION_COSTS : UNNAMED_REGION_COSTS;
+    const otherRegion = regionInitial(official) !== regionInitial(name);
+    return distance + (otherRegion ? regionCosts : 0) + (unincorporated ? UNINCORPORATED_COSTS : 0);
   };
-});
-const byName = Map.groupBy(towns, ({ name }) => shortKey(name));
-const rows = Object.entries(readPlacesByPostcode()).flatMap(([postcode, names]) =>
-  names
-    .map((full) => full.replace(/ - .*/, ''))
-    .map((name) => ({ postcode, name, candidates: byName.get(shortKey(name)) ?? [] })),
-);
-const certain = rows.filter(({ candidates }) => candidates.length === 1);
+  return closest(namesakes, cost, 1)[0];
+}
+
 const postcodes: Record<string, string[]> = {};
 const municipalities: Record<string, string> = {};
-for (const { postcode, name, candidates } of rows) {
-  const near =
-    candidates.length === 1
-      ? []
-      : certain
-          .toSorted((a, b) => Math.abs(+a.postcode - +postcode) - Math.abs(+b.postcode - +postcode))
-          .slice(0, 5);
-  const far = ({ centre }: (typeof towns)[number]): number =>
-    near.reduce(
-      (sum, { candidates: [other] }) =>
-        sum + Math.hypot(centre[0] - other!.centre[0], centre[1] - other!.centre[1]),
-      0,
-    );
-  const [town] = candidates.toSorted((a, b) => far(a) - far(b));
-  if (!town) continue;
-  (postcodes[postcode] ??= []).push(town.key);
-  municipalities[town.key] = name;
+for (const row of rows) {
+  const area = areaOf(row);
+  if (!area)
+    throw new Error(`No municipality is called ${row.name} (${row.postcode}). Add it to mergers.ts.`);
+  const { key } = area;
+  postcodes[row.postcode] = [...new Set([...(postcodes[row.postcode] ?? []), key])];
+  // The postcode list spells names as people do, but may still name a municipality that has joined another.
+  const present = NAMED_AREAS.find((other) => other.key === key && !other.former)?.name;
+  municipalities[key] =
+    present && shortKey(present) !== shortKey(row.name) ? (municipalities[key] ?? present) : row.name;
 }
-writeFileSync(
-  new URL('../src/places/postcodes.json', import.meta.url),
-  JSON.stringify({ attribution: ATTRIBUTION, municipalities, postcodes }),
+
+// One entry a line keeps changes reviewable.
+const json = JSON.stringify({ attribution: ATTRIBUTION, municipalities, postcodes }).replace(
+  /"\d+":/g,
+  '\n$&',
 );
+writeFileSync(new URL('../src/places/postcodes.json', import.meta.url), `${json}\n`);

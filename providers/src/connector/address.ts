@@ -1,7 +1,7 @@
 import type { Wanted } from '../matching/entry.ts';
 import { numberKey, parseHouseNumber } from '../matching/house-numbers.ts';
 import { samePlace } from '../matching/match-place.ts';
-import { nameKey } from '../matching/names.ts';
+import { sameName } from '../matching/names.ts';
 import { incomplete, notFound, StreetsListed, Unavailable } from './stops.ts';
 
 export interface Request extends Wanted {
@@ -62,26 +62,37 @@ export class TypedAddress {
   }
 }
 
+/** Words that make another street of a name: "Alte Mühlenstraße" is not "Mühlenstraße". */
+const STREET_PREFIX =
+  /\b((?:alte|neue|obere|untere|mittlere|hintere|vordere|kleine|gro(?:ß|ss)e|(?:äu|aeu)(?:ß|ss)ere|innere)[rs]?|am|im|zu[mr]|(?:an|auf|hinter|vor|in) de[mr])\s+/gi;
+const LONGEST_NAME_IN_WORDS = 8;
+
+/** Every run of neighbouring words. */
+function phrasesOf(text: string): string[] {
+  const words = text.split(/[\s,;:()]+|(?<=\.)(?=\d)/);
+  return words.flatMap((_, from) =>
+    words
+      .slice(from, from + LONGEST_NAME_IN_WORDS)
+      .map((_, more) => words.slice(from, from + more + 1).join(' ')),
+  );
+}
+
 /**
  * Refuses a reply that names another address than the one asked for, as services do that fall back
  * on their first or nearest street. `printed` is the address in the reply, in any order and spelling.
  */
 export function confirmAddress(
   printed: string | undefined,
-  asked: { place?: string; street?: string; number?: string },
+  { place, street, number }: { place?: string; street?: string; number?: string },
 ): void {
-  if (!printed?.trim()) throw new Unavailable('the reply does not name its address');
-  const words = printed.split(/[\s,;:()]+|(?<=\.)(?=\d)/).slice(0, 60);
-  const phrases = words.flatMap((_, from) =>
-    words.slice(from, from + 8).map((_, n) => words.slice(from, from + n + 1)),
-  );
-  const has = (test: (phrase: string) => boolean): boolean =>
-    phrases.some((phrase) => test(phrase.join(' ')));
-  const { place, street, number } = asked;
-  if (place && !has((phrase) => samePlace(phrase, place))) throw notFound('place');
-  if (street && !has((phrase) => nameKey(phrase) === nameKey(street))) throw notFound('street');
+  const text = printed?.trim().slice(0, 500);
+  if (!text) throw new Unavailable('the reply does not name its address');
+  const wholeStreets = phrasesOf(text.replace(STREET_PREFIX, (prefix) => prefix.replace(/\s+/g, '-')));
   // "12 a" must not pass for 12.
-  const whole = printed.replace(/(\d)\s+([a-z])(?![\p{L}.])/giu, '$1$2');
-  if (number && whole !== printed) return confirmAddress(whole, { number });
-  if (number && !has((phrase) => numberKey(phrase) === numberKey(number))) throw notFound('number');
+  const wholeNumbers = phrasesOf(text.replace(/(\d)\s+([a-z])(?![\p{L}.])/giu, '$1$2'));
+
+  if (place && !phrasesOf(text).some((phrase) => samePlace(phrase, place))) throw notFound('place');
+  if (street && !wholeStreets.some((phrase) => sameName(phrase, street))) throw notFound('street');
+  if (number && !wholeNumbers.some((phrase) => numberKey(phrase) === numberKey(number)))
+    throw notFound('number');
 }

@@ -32,6 +32,7 @@ export class HttpClient {
       sizeCalculation: ({ bytes }) => bytes.length + 1000,
       ttl: KEEP_MS,
       ttlResolution: 0,
+      ttlAutopurge: true,
       perf: { now: options.clock },
       ignoreFetchAbort: true,
       fetchMethod: (_key, _stale, { context }) => context(),

@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { HOUR_MS, MINUTE_MS, type Clock, type Instant } from '@waste/core/days/berlin';
 import { Unavailable } from '../connector/stops.ts';
 import type { Reply } from './reply.ts';
@@ -36,7 +35,7 @@ export class HostGate {
     const wait = busyUntil - now - BURST * GAP_MS;
     if (wait > LONGEST_WAIT_MS) throw new Unavailable(`too many requests are waiting for ${this.#host}`);
     this.#busyUntil = busyUntil;
-    if (wait > 0) await sleep(wait);
+    if (wait > 0) await new Promise((resolve) => setTimeout(resolve, wait));
     this.#refuseWhilePaused();
   }
 

@@ -19,7 +19,7 @@ export interface RequestOptions {
   latin1?: boolean;
   /** Statuses from 400 up that are an answer, not a failure. */
   accept?: number[];
-  /** Shares the reply among lookups for an hour. For lists that need no session. */
+  /** Shares the reply among lookups for an hour. For any request that needs no session. */
   keep?: boolean;
 }
 

@@ -50,6 +50,8 @@ export async function visit(
     const events = (await authority.connect?.({ address, pick, http, today })) ?? [];
     return { status: 'dates', calendar: calendarOf(events, today), picked: pick.picked };
   } catch (error) {
+    if (error instanceof Stop && request.suggesting && address.searched)
+      return { status: 'streets', names: [], searched: true };
     if (error instanceof Stop) return error.result;
     if (error instanceof StreetsListed)
       return { status: 'streets', names: error.names, searched: address.searched };

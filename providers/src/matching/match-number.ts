@@ -8,32 +8,26 @@ const MOST_OFFERED = 20;
 const CAVEAT = /^(ausser|ohne|nicht|ausgenommen|incl|inkl|einschl)/;
 const WHOLE_STREET = /^\W*((alle|uebrige|restliche|sonstige|andere)n?\b.*)?$/;
 
-/** A row with what it says about house numbers. */
-export interface Numbered<E extends Entry> {
-  entry: E;
-  text: string;
-}
-
 /** `rest` is a row for all numbers that no other row has; `unclear` one that names a stretch in words. */
-function fitOfText(text: string, number: string): Fit | 'rest' | 'unclear' {
+type RowFit = Fit | 'rest' | 'unclear';
+
+export function fitOfText(text: string, number: string): RowFit {
   const { spans, otherWords } = parseNumberPhrase(text);
   const house = parseHouseNumber(number);
   if (spans.length === 0) return WHOLE_STREET.test(fold(text)) ? 'rest' : 'unclear';
   return !house || otherWords.some((word) => CAVEAT.test(word)) ? 'unclear' : fitOf(spans, house);
 }
 
-/** The rows of one street, in one district, that hold a house number. */
-export function narrowByNumber<E extends Entry>(rows: Numbered<E>[], number: string): Match<E> {
-  const fits = rows.map(({ text }) => fitOfText(text, number));
-  const those = (...wanted: string[]): E[] =>
-    rows.filter((_, at) => wanted.includes(fits[at] ?? '')).map(({ entry }) => entry);
+/** The rows of one street that may hold a house number. */
+export function narrowByFit<E extends Entry>(rows: { entry: E; fit: RowFit }[]): Match<E> {
+  const those = (...fits: RowFit[]): E[] =>
+    rows.filter(({ fit }) => fits.includes(fit)).map(({ entry }) => entry);
   const decided = (entries: E[]): Match<E> => ({ entries, sure: allAlike(entries) });
 
-  if (fits.includes('yes')) return decided(those('yes', 'unclear'));
-  if (rows.length === 1) return { entries: rows.map(({ entry }) => entry), sure: fits[0] !== 'no' };
-  if (fits.includes('rest')) return decided(those('rest', 'maybe', 'unclear'));
+  if (those('yes').length > 0) return decided(those('yes', 'unclear'));
+  if (those('rest').length > 0) return decided(those('rest', 'maybe', 'unclear'));
   const entries = rows.map(({ entry }) => entry);
-  return { entries, sure: fits.every((fit) => fit === 'unclear') && allAlike(entries) };
+  return { entries, sure: those('no').length === 0 && allAlike(entries) };
 }
 
 /** Finds a house in a list of numbers, ranges and "all other numbers". */
@@ -47,10 +41,7 @@ export function matchNumber<E extends Entry>(entries: E[], { number, postcode }:
   if (exact.length > 0) return { entries: exact, sure: allAlike(exact) };
   if (entries.length > 1 && oneZone(entries)) return { entries, sure: true };
 
-  const match = narrowByNumber(
-    entries.map((entry) => ({ entry, text: entry.name })),
-    number,
-  );
+  const match = narrowByFit(entries.map((entry) => ({ entry, fit: fitOfText(entry.name, number) })));
   if (match.sure) return match;
   const wanted = parseHouseNumber(number)?.number ?? 0;
   const gap = ({ name }: E): number => Math.abs((parseHouseNumber(name)?.number ?? wanted) - wanted);

@@ -1,16 +1,27 @@
+import { fold } from '@waste/core/text/fold';
 import { allAlike, inPostcode, prefer, type Entry, type Match, type Wanted } from './entry.ts';
 import { nameKey } from './names.ts';
 
 const TITLE =
-  /^(stadt|gemeinde|markt|hansestadt|kreisstadt|flecken|ostseebad|ot)\s+|,\s*(stadt|gemeinde|markt)$/i;
+  /^(stadt|gemeinde|markt|(hanse|kreis|luther|goethe)stadt|flecken|ostseebad|ot)\s+|,\s*(stadt|gemeinde|markt)$/i;
 /** "am Main", "(Westf.)", "/Ruhr", "v. d. Höhe" */
-const REGION = /\s*[(/].*|\s+((an|am|im|in|bei|vor|ob|auf|unter)\s|[abiv]\.).*/;
+const REGION = /\s*[(/].*|\s+((an|am|im|in|beim?|vor|ob|auf|unter)\s|[abiv]\.).*/;
 
 const placeKey = (name: string): string => nameKey(name.replace(TITLE, ''));
 export const shortKey = (name: string): string => placeKey(name.replace(REGION, ''));
 
+/** Regions are abbreviated freely, so only their initials compare: "(Rhld.)" is "(Rheinland)" and not "(Harz)". */
+export const regionInitial = (name: string): string | undefined =>
+  fold(REGION.exec(name)?.[0] ?? '')
+    .match(/[a-z]+/g)
+    ?.at(-1)?.[0];
+
 /** Whether two spellings can name one place: "Leer" and "Stadt Leer (Ostfriesland)". */
-export const samePlace = (a: string, b: string): boolean => shortKey(a) === shortKey(b);
+export function samePlace(a: string, b: string): boolean {
+  if (shortKey(a) !== shortKey(b)) return false;
+  const [regionA, regionB] = [regionInitial(a), regionInitial(b)];
+  return !regionA || !regionB || regionA === regionB;
+}
 
 /** Whether a label starts or ends with a place, as "Alzenau-Hörstein" does with both. */
 export function mentionsPlace(label: string, place: string): boolean {

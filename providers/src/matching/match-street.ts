@@ -1,6 +1,6 @@
 import { allAlike, closest, inPostcode, prefer, type Entry, type Match, type Wanted } from './entry.ts';
 import { parseNumberPhrase } from './house-numbers.ts';
-import { narrowByNumber } from './match-number.ts';
+import { fitOfText, narrowByFit } from './match-number.ts';
 import { distance, nameKey } from './names.ts';
 
 const MOST_NEAR_MISSES = 10;
@@ -46,23 +46,15 @@ function asCandidate<E extends Entry>(entry: E, typed: string): Candidate<E>[] {
 const districtWords = ({ entry, addition }: Candidate<Entry>): string[] =>
   parseNumberPhrase(`${addition} ${entry.district ?? ''}`).otherWords.filter((word) => word !== 'alle');
 
-/** Numbers decide within a district. Between districts, only the resident or a list of houses can. */
 function byNumber<E extends Entry>(candidates: Candidate<E>[], number: string): Match<E> {
-  const textOf = ({ entry, addition }: Candidate<E>): string =>
-    entry.numbers?.length ? entry.numbers.join(', ') : addition.replace(/\b\d{5}\b/, '');
-  const districts = Map.groupBy(candidates, (candidate) => districtWords(candidate).join());
-  const matches = [...districts.values()].map((rows) =>
-    narrowByNumber(
-      rows.map((row) => ({ entry: row.entry, text: textOf(row) })),
-      number,
-    ),
-  );
-  const possible = prefer(matches, ({ sure }) => sure);
-  const entries = possible.flatMap((match) => match.entries);
-  const othersExcluded = matches.every((match) => match.sure || match.entries.length === 1);
-  return othersExcluded
-    ? { entries, sure: possible.every(({ sure }) => sure) && allAlike(entries) }
-    : { entries: matches.flatMap((match) => match.entries), sure: false };
+  const oneDistrict = new Set(candidates.map((candidate) => districtWords(candidate).join())).size === 1;
+  const rows = candidates.map(({ entry, addition }) => {
+    const text = entry.numbers?.length ? entry.numbers.join(', ') : addition.replace(/\b\d{5}\b/, '');
+    const fit = fitOfText(text, number);
+    // A row without numbers stands for the rest of the street, unless it may be a namesake in another village.
+    return { entry, fit: fit === 'rest' && !oneDistrict ? 'unclear' : fit };
+  });
+  return narrowByFit(rows);
 }
 
 /** Whether a row is the typed street, or a part of it. */

@@ -8,6 +8,9 @@ import {
 import type { Lookups } from '@waste/providers/lookup/lookups';
 import type { Api } from '../http/api.ts';
 
+/** Each may cost a provider several requests, and one sender must not use up what all share. */
+const LOOKUPS_PER_SENDER = { max: 60, timeWindow: 60_000 };
+
 /** Addresses travel in POST bodies, which keeps them out of a proxy's access log. */
 export function lookupRoutes(api: Api, lookups: Lookups): void {
   // A cached answer is the same object each time, so it is serialised once.
@@ -27,7 +30,10 @@ export function lookupRoutes(api: Api, lookups: Lookups): void {
 
   api.post(
     '/api/resolve-address',
-    { schema: { summary: "An address's collection dates, or the next question", body: addressQuerySchema } },
+    {
+      config: { rateLimit: LOOKUPS_PER_SENDER },
+      schema: { summary: "An address's collection dates, or the next question", body: addressQuerySchema },
+    },
     async ({ body }, reply) => {
       const result = await lookups.resolve(body);
       if (!bodies.has(result)) bodies.set(result, Buffer.from(JSON.stringify(result)));

@@ -59,7 +59,7 @@ export const connector: Connector<Tenant> = async ({ tenant, http, pick }) => {
 
   const query = { fraktion: fractions.map(({ id }) => id) };
   const plans = await Promise.all(
-    paths.map((path) => http.json<Appointment[]>(`${api}/${path}/termine`, { query })),
+    paths.map((path) => http.json<Appointment[]>(`${api}/${path}/termine`, { query, keep: true })),
   );
   return ofOneAddress(plans, pick).flatMap(({ datum, info, bezirk }) => {
     const { id, name, farbeRgb } = expected(

@@ -40,7 +40,7 @@ export const connector: Connector = async ({ address, http, pick, today }) => {
   const street = await pick.searchStreet(
     async (term) => {
       const query = { street_name: term, building_number: number, form: 'json' };
-      const { data } = await http.json<{ data: Building[] }>(`${API}/streets`, { query });
+      const { data } = await http.json<{ data: Building[] }>(`${API}/streets`, { query, keep: true });
       buildings.push(...data);
       return data.map((row) => ({ name: streetOf(row), district: row.district, postcode: row.zipcode }));
     },
@@ -63,7 +63,7 @@ export const connector: Connector = async ({ address, http, pick, today }) => {
     end_year: yearOf(end),
     end_month: Number(end.slice(5, 7)),
   };
-  const { data } = await http.json<{ data: Appointment[] }>(`${API}/calendar`, { query });
+  const { data } = await http.json<{ data: Appointment[] }>(`${API}/calendar`, { query, keep: true });
   return data.flatMap(({ year, month, day, type }) =>
     eventsTitled(BINS[type] ?? type, {
       date: expected(dayFromParts(year, month, day), 'valid date'),

@@ -60,7 +60,7 @@ export const connector: Connector<Tenant> = async ({ tenant, address, http, pick
   }
 
   const query = { r: 'dates/0', city_id: city.id, area_id: area, ws: 3 };
-  return (await http.json<Appointment[]>(api, { query })).flatMap(
+  return (await http.json<Appointment[]>(api, { query, keep: true })).flatMap(
     ({ day, title, trash_name, description, color }) =>
       eventsTitled(title, {
         date: day,
