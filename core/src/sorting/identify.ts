@@ -60,7 +60,8 @@ export function createIdentifier(
     if (isDangerous(item)) {
       // "Putzmittel, leere Flasche"
       const emptied = traits.includes('empty') && item.destination === 'hazardous';
-      return nearest(emptied ? itemsNamed(around, traits).find(isPackaging) : undefined) ?? itself;
+      const containers = emptied ? around.map((word) => joined([...thing.words, word])) : [];
+      return nearest(itemsNamed(containers, traits).find(isPackaging)) ?? itself;
     }
 
     // What is left in a Putzmittelflasche is Putzmittel.

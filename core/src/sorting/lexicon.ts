@@ -1,6 +1,7 @@
 import SearchableMap from 'minisearch/SearchableMap';
 import type { WasteItem } from '../api/waste-items.ts';
 import { LANGUAGES } from '../texts/bilingual.ts';
+import { fitting, isDangerous } from './conditions.ts';
 import { DESTINATIONS } from './destinations.ts';
 import { formsOf, joined, swapsOf, wordsOf } from './words.ts';
 
@@ -24,10 +25,23 @@ export interface Lexicon {
 
 /** "Tapetenreste" and "Altfett" are whatever Tapete and Fett are. */
 const EMPTY_PARTS =
-  /^alt(?=...)|(?<=..)(reste?n?|ruckstande?|abfall(en?)?|mull|teile?|stucke?|artikel|material|produkte?|waren?|scraps|waste|pieces|offcuts|leftovers)$/;
+  /^alt(?=...)|(?<=..)(reste?n?|ruckstande?|abfall(en?)?|mull|bruch|teile?|stucke?|artikel|material|produkte?|waren?|scraps|waste|pieces|offcuts|leftovers)$/;
 
 const withoutCondition = (name: string): string => name.replace(/ \(.*\)$/, '');
 export const keyOf = (name: string): string => joined(wordsOf(withoutCondition(name)));
+
+const nearest = (items: WasteItem[] | undefined): Meaning | undefined => items && { items, listed: false };
+
+function isDangerousAsSuch(items: WasteItem[] = []): boolean {
+  const item = fitting(items, []);
+  return !!item && isDangerous(item);
+}
+
+/** People seldom miss the first letter, and in a short word one other letter is another word: Kanne, Karre. */
+const isLikelyTypo = (word: string, key: string): boolean =>
+  key[0] === word[0] &&
+  key.length >= 5 &&
+  (word.length >= 7 || key.length !== word.length || swapsOf(word).includes(key));
 
 export function createLexicon(items: WasteItem[]): Lexicon {
   const byKey = new Map<string, WasteItem[]>();
@@ -61,36 +75,49 @@ export function createLexicon(items: WasteItem[]): Lexicon {
       const found = byKey.get(form);
       if (!found) continue;
       const meaning = { items: found, modifier, listed: false };
-      if (listedForm(modifier) && (head.length > 3 || (form === head && !afterUnknown))) return meaning;
-      if (cut >= 3 && Math.min(head.length, form.length) >= 4 && german.has(form)) afterUnknown ??= meaning;
+      // Adding an ending to a short part would find Essen in "Presse".
+      const isWord = Math.min(head.length, form.length) >= (form.length > head.length ? 5 : 4);
+      if (listedForm(modifier) && (isWord || (head.startsWith(form) && !afterUnknown))) return meaning;
+      if (cut >= 3 && isWord && german.has(form)) afterUnknown ??= meaning;
     }
     return afterUnknown;
   }
 
-  /** Only where all near spellings agree. In a short word, one other letter is another word: Kanne, Karre. */
-  function misspelt(word: string, edits: number): Meaning | undefined {
-    if (word.length < 5) return undefined;
+  function spelledLike(word: string, edits: number): string[] {
+    if (word.length < 5) return [];
     spellings ??= SearchableMap.from(byKey);
-    const near = [...spellings.fuzzyGet(word, edits).keys()].filter(
-      (key) => key[0] === word[0] && key.length >= 5 && (word.length >= 7 || key.length !== word.length),
-    );
-    const found = [...swapsOf(word), ...near].map((key) => byKey.get(key)).filter((items) => !!items);
+    return [...swapsOf(word).filter((swap) => byKey.has(swap)), ...spellings.fuzzyGet(word, edits).keys()];
+  }
+
+  /** Only where all likely spellings agree. */
+  function misspelt(word: string, edits = 1): WasteItem[] | undefined {
+    const likely = spelledLike(word, edits).filter((key) => isLikelyTypo(word, key));
+    const found = likely.map((key) => byKey.get(key) ?? []);
     const categories = new Set(found.map(([item]) => item && DESTINATIONS[item.destination]));
-    return found[0] && categories.size === 1 ? { items: found[0], listed: false } : undefined;
+    return categories.size === 1 ? found[0] : undefined;
+  }
+
+  function infer(word: string): Meaning | undefined {
+    const core = word.replace(EMPTY_PARTS, '');
+    return (
+      nearest(word.length >= 8 ? misspelt(word) : undefined) ??
+      (core === word ? undefined : (nearest(listed(core)?.items) ?? compound(core))) ??
+      compound(word) ??
+      compound(word.replace(/chen$/, '')) ??
+      nearest(
+        misspelt(word, word.length >= 12 ? 2 : 1) ??
+          misspelt(word.replace(/e?n$|s$/, '')) ??
+          misspelt(word.replace(/n$/, '')),
+      )
+    );
   }
 
   function understand(word: string): Meaning | undefined {
-    const core = word.replace(EMPTY_PARTS, '');
-    const bare = core === word ? undefined : (listed(core) ?? compound(core));
-    return (
-      listed(word) ??
-      (word.length >= 8 ? misspelt(word, 1) : undefined) ??
-      (bare && { ...bare, listed: false }) ??
-      compound(word) ??
-      misspelt(word, word.length >= 10 ? 2 : 1) ??
-      misspelt(word.replace(/e?n$|s$/, ''), 1) ??
-      misspelt(word.replace(/n$/, ''), 1)
-    );
+    const meaning = listed(word) ?? infer(word);
+    if (!meaning || meaning.listed || isDangerousAsSuch(meaning.items)) return meaning;
+    // One slip must not turn a Laufband into a Band.
+    const slips = spelledLike(word, 1).map((key) => byKey.get(key));
+    return nearest(slips.find(isDangerousAsSuch)) ?? meaning;
   }
 
   return { listed, compound, understand };

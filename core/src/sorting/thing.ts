@@ -45,12 +45,12 @@ const asFirstPart = (word: string): string[] => [
   word.replace(/e?n$|e$/, ''),
 ];
 
-/** Lists turn compounds around: "Reifen (Fahrrad)", "Schalen von Eiern". */
+/** Lists turn compounds around: "Reifen (Fahrrad)", "Schalen von Eiern", "Öl (Speiseöl)". */
 function turnedAround(head: string, details: string[], lexicon: Lexicon): Thing | undefined {
   for (const detail of details) {
-    const meaning = asFirstPart(detail)
-      .map((first) => lexicon.listed(joined([first, head])))
-      .find(Boolean);
+    const compounds = asFirstPart(detail).map((first) => joined([first, head]));
+    const spelledOut = detail.includes(head) ? [joined([detail])] : [];
+    const meaning = [...compounds, ...spelledOut].map(lexicon.listed).find(Boolean);
     if (meaning) return { ...meaning, words: [detail, head] };
   }
   return undefined;

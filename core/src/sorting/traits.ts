@@ -28,6 +28,11 @@ const TRAITS = {
   artificial: adjective('kunstlich|kunst|artificial|fake'),
   spent: adjective('abgebrannt|abgefeurt|gezundet|benutzt|gebraucht|spent|used'),
   deposit: adjective('pfand|mehrweg|bepfandet|deposit|returnable'),
+  singleUse: adjective('einweg|pfandfrei|single'),
+  packaging: adjective('(verkaufs|um)?verpackung|packaging'),
+  building: adjective(
+    'bau|baustoff|baustell|baubereich|dammung|dammstoff|dammmaterial|isolierung|insulation',
+  ),
   blue: adjective('blau|blu'),
   large: adjective('gross|sperrig|large|big|bulky'),
   small: adjective('klein|small'),
@@ -49,7 +54,7 @@ export const traitsOf = (words: string[]): Trait[] =>
   TRAIT_NAMES.filter((trait) => words.some((word) => TRAITS[trait].test(word)));
 
 const PLAIN = adjective(
-  'alt|neu|sauber|roh|gekocht|verdorben|abgelaufen|verwelkt|welk|kalt|erkaltet|bunt|weiss|schwarz|braun|grun|rot|gelb|all|art|ganz|stark|leicht|gut|erhalten|tragbar|sonstig|privat|haushalt|einweg|etc|usw|aa|aaa|old|clean|raw|cooked|expired',
+  'alt|neu|sauber|roh|gekocht|verdorben|abgelaufen|verwelkt|welk|kalt|erkaltet|bunt|weiss|schwarz|braun|grun|rot|gelb|all|art|ganz|stark|leicht|gut|erhalten|tragbar|sonstig|privat|haushalt|etc|usw|aa|aaa|old|clean|raw|cooked|expired',
 );
 const ADJECTIVE_LIKE =
   /^\d|...(ig|lich|isch|bar|iert|frei)(e[mnrs]?)?$|^(un|aus|ab)?(ge|ver|zer|be)[a-z]{3,}t$/;
@@ -68,6 +73,7 @@ export function traitsAround(words: string[], clauses: Clause[]): Trait[] {
   const missing = traitsOf(wordsLinked(clauses, 'without'));
   if (included.some((word) => NEEDS_POWER.test(word))) traits.add('electric');
   if (included.some((word) => /.reste?n?$/.test(word))) traits.add('full').add('soiled');
+  if (missing.includes('deposit')) traits.add('singleUse');
   if (missing.includes('full')) traits.add('empty');
   if (missing.includes('empty') || missing.includes('dried')) traits.add('full');
   if (traits.has('dried')) traits.delete('full');

@@ -4,8 +4,6 @@ import { fold } from '../text/fold.ts';
 const ER_PLURAL =
   /(buch|tuch|glas|brett|band|blatt|bild|rad|kleid|holz|fass|schild|haus|^ei|korn|kraut|licht|schloss|gras)ern?$/;
 
-const ENDINGS = ['s', 'n', 'e', 'en', 'es'];
-
 /** "Nüsse", "Nuesse" and "Nusse" all become "nusse", which also takes the umlaut out of plurals. */
 export const wordsOf = (text: string): string[] =>
   fold(text)
@@ -22,13 +20,15 @@ export const joined = (words: string[]): string =>
 
 /** A word and its possible singulars and plurals, nearest first. */
 export function formsOf(word: string): string[] {
-  const shorter = ENDINGS.filter((ending) => word.endsWith(ending) && word.length - ending.length >= 2);
+  const extended = (endings: string[], shortest: number): string[] =>
+    word.length < shortest ? [] : endings.map((ending) => word + ending);
   return [
     word,
-    ...(word.endsWith('n') ? [word.slice(0, -1)] : []),
-    ...(word.length > 3 ? ['n', 's'].map((ending) => word + ending) : []),
-    ...shorter.map((ending) => word.slice(0, -ending.length)),
-    ...(word.length > 2 ? ENDINGS.map((ending) => word + ending) : []),
+    // Schalen is first of all the plural of Schale, and only then of Schal.
+    word.replace(/(?<=.[elr])n$/, ''),
+    ...extended(['n', 's'], 4),
+    ...[/(?<=..)[se]$/, /(?<=..)e[ns]$/].map((ending) => word.replace(ending, '')),
+    ...extended(['s', 'n', 'e', 'en', 'es'], 3),
     word.replace(/ies$/, 'y'),
     word.replace(/y$/, 'ies'),
   ];

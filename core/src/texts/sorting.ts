@@ -11,7 +11,7 @@ export const sorting = bilingual(
     related: 'Ähnliche Einträge',
     nearest: 'Nächster Eintrag zu „{{query}}“',
     dependsOn: 'Es kommt auf den Zustand an',
-    byLetter: 'A–Z',
+    byLetter: 'Nach Buchstabe',
     byBin: 'Nach Tonne',
     browse: 'Stöbern',
     entries_one: '{{count}} Eintrag',
@@ -20,7 +20,7 @@ export const sorting = bilingual(
     nextStop: 'Nächster Termin zum Hinbringen: {{day}}',
     localRules: 'Die Regeln deiner Gemeinde gehen vor.',
     authority: 'Bei {{name}} nachsehen',
-    loadFailed: 'Das Abfall-ABC konnte nicht geladen werden.',
+    clear: 'Suche löschen',
     because: {
       recyclingBin:
         'Du hast eine Wertstofftonne. Sie nimmt Kunststoff und Metall auch dann, wenn es keine Verpackung ist.',
@@ -61,7 +61,7 @@ export const sorting = bilingual(
     related: 'Similar entries',
     nearest: 'Nearest entry to “{{query}}”',
     dependsOn: 'It depends on its condition',
-    byLetter: 'A–Z',
+    byLetter: 'By letter',
     byBin: 'By bin',
     browse: 'Browse',
     entries_one: '{{count}} entry',
@@ -70,7 +70,7 @@ export const sorting = bilingual(
     nextStop: 'Next date to bring it: {{day}}',
     localRules: "Your municipality's rules come first.",
     authority: 'Check with {{name}}',
-    loadFailed: 'The waste A–Z could not be loaded.',
+    clear: 'Clear the search',
     because: {
       recyclingBin: 'You have a Wertstofftonne. It takes plastic and metal even if it is not packaging.',
       noOrganicBin: 'Your calendar has no organic bin. The green waste collection also takes garden waste.',

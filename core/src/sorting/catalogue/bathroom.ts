@@ -6,7 +6,7 @@ export const bathroom: Theme = [
     de: 'Hygieneabfall kommt in einen Beutel und in den Restmüll, nie in die Toilette.',
     en: 'Hygiene waste goes in a bag and into residual waste, never down the toilet.',
     items: `
-      Hygieneartikel, Hygienepapier, Hygieneabfall = Hygiene products
+      Hygieneartikel, Hygienepapier, Hygieneabfall, Pflegeartikel, Krankenunterlagen = Hygiene products
       Windeln, Babywindeln, Einwegwindeln, Pampers = Nappies, nappy, diapers
       Wickelunterlage = Changing pad
       Inkontinenzeinlagen, Inkontinenzmaterial, Inkontinenzartikel, Einlagen, Bettunterlage = Incontinence pads
@@ -26,7 +26,7 @@ export const bathroom: Theme = [
       Wattestäbchen, Ohrenstäbchen, Q-Tips = Cotton buds, cotton swabs
       Zahnseide = Dental floss
       Interdentalbürste = Interdental brush
-      Kontaktlinsen = Contact lenses
+      Kontaktlinsen, Kontaktlinsenbehälter = Contact lenses
       Ohrstöpsel, Ohropax = Earplugs
       Enthaarungsstreifen, Wachsstreifen = Wax strips`,
   },
@@ -44,7 +44,7 @@ export const bathroom: Theme = [
     de: 'Reste in den Restmüll, nicht in den Abfluss. Die leere Verpackung kommt in die Gelbe Tonne.',
     en: 'Leftovers go in residual waste, not down the drain. The empty pack goes in the yellow bin.',
     items: `
-      Kosmetik, Kosmetika, Schminke, Make-up, Kosmetikartikel, Körperpflegemittel = Cosmetics
+      Kosmetik, Kosmetika, Schminke, Make-up, Kosmetikartikel, Körperpflegemittel, Gesichtsmaske, Mundwasser, Mundspülung, Rouge, Peeling, Badesalz = Cosmetics
       Lippenstift, Lippenpflegestift, Lipgloss = Lipstick, lip balm
       Wimperntusche, Mascara = Mascara
       Puder = Face powder
@@ -52,7 +52,7 @@ export const bathroom: Theme = [
       Kajal = Eyeliner
       Creme, Hautcreme, Lotion, Bodylotion, Vaseline, Babyöl, Massageöl, Körperöl = Skin cream, body lotion
       Sonnencreme, Sonnenmilch = Sunscreen, sun cream
-      Shampoo, Badezusatz = Shampoo
+      Shampoo, Badezusatz, Badeschaum, Schaumbad = Shampoo
       Haarspülung = Conditioner
       Haargel = Hair gel
       Duschgel = Shower gel
@@ -105,6 +105,7 @@ export const bathroom: Theme = [
       Nagelfeile = Nail file
       Bimsstein = Pumice
       Duschvorhang = Shower curtain
+      Bügelbrettbezug = Ironing board cover
       Badematte, Badvorleger, Duschmatte, Matte = Bath mat, mat
       Klobürste, Toilettenbürste, WC-Bürste = Toilet brush
       Pömpel = Plunger
@@ -124,12 +125,12 @@ export const bathroom: Theme = [
       Wischmopp, Mopp, Schrubber = Mop
       Gummihandschuhe, Einweghandschuhe, Latexhandschuhe, Einmalhandschuhe = Rubber gloves, disposable gloves
       Arbeitshandschuhe = Work gloves
-      Müllbeutel, Müllsack, Mülltüte, Abfallsack = Bin bag, trash bag, garbage bag
+      Müllbeutel, Müllsack, Mülltüte, Abfallsack, Abfalltüte, Abfallbeutel = Bin bag, trash bag, garbage bag
       Wäscheleine, Leine = Washing line
       Lufterfrischer, Duftbaum, Duftstäbchen = Air freshener
       Räucherstäbchen = Incense
       Silikagel, Trockenmittel, Kieselgel, Entfeuchtergranulat = Silica gel
-      Fliegenfänger, Mottenfalle = Flypaper
+      Fliegenfänger, Mottenfalle, Klebefalle, Leimring, Gelbtafeln = Flypaper
       Fliegenklatsche = Fly swatter
       Fliegengitter = Fly screen
       Mausefalle, Falle = Mousetrap`,
@@ -141,7 +142,7 @@ export const bathroom: Theme = [
     items: `
       Staubsaugerbeutel, Staubbeutel, Staubsaugertüte = Vacuum cleaner bag, vacuum bag, hoover bag
       Staubsaugerfilter = Vacuum filter
-      Kehricht, Staub, Straßenkehricht, Dreck, Schmutz = Sweepings, dust
+      Kehricht, Staub, Straßenkehricht, Dreck, Schmutz, Kehrgut, Fegsel, Spinnweben = Sweepings, dust
       Flusen, Fusseln, Trocknerflusen = Lint, dryer lint
       Fusselrolle = Lint roller`,
   },
@@ -175,7 +176,7 @@ export const bathroom: Theme = [
     de: 'In einem stichfesten, verschlossenen Behälter, damit sich niemand verletzt.',
     en: 'In a closed, puncture-proof container so that nobody gets hurt.',
     items: `
-      Spritzen, Einwegspritzen = Syringes
+      Spritzen, Einwegspritzen, Fertigspritzen, Pen-Nadeln, Sharps = Syringes
       Ampullen = Ampoules
       Insulinpen = Insulin pen
       Lanzetten = Lancets
@@ -189,10 +190,10 @@ export const bathroom: Theme = [
     en: 'In a tightly closed bag into residual waste.',
     items: `
       Pflaster, Heftpflaster, Wundpflaster = Sticking plaster, band-aid, plasters
-      Verband, Verbandsmaterial, Verbandmaterial, Mullbinde, Kompresse, Bandage, Verbandszeug, Tupfer = Bandages, gauze
+      Verband, Verbandsmaterial, Verbandmaterial, Mullbinde, Kompresse, Bandage, Verbandszeug, Tupfer, Mull, Verbandsmull, Wundauflage = Bandages, gauze
       Gipsverband = Plaster cast
       Maske, Mundschutz, FFP2-Maske, Atemschutzmaske, OP-Maske, Mund-Nasen-Schutz = Face mask, mask
-      Schnelltest, Coronatest, Teststreifen, Selbsttest = Rapid test, covid test
+      Schnelltest, Coronatest, Teststreifen, Selbsttest, Teströhrchen, Pipette = Rapid test, covid test
       Schwangerschaftstest = Pregnancy test
       Katheter, Urinbeutel = Catheter
       Infusionsbeutel, Infusionsschlauch = Infusion bag
@@ -214,7 +215,7 @@ export const bathroom: Theme = [
     de: 'Gut Erhaltenes sammeln viele Optiker als Spende.',
     en: 'Many opticians collect good ones for charity.',
     items: `
-      Brille, Lesebrille, Brillenglas = Glasses, spectacles
+      Brille, Lesebrille, Brillenglas, Brillengestell = Glasses, spectacles
       Brillenetui = Glasses case
       Lupe = Magnifying glass
       Sonnenbrille = Sunglasses`,

@@ -6,9 +6,9 @@ export const chemicals: Theme = [
     de: 'Verschlossen und möglichst im Originalbehälter abgeben. Nie mischen, nie in den Abfluss.',
     en: 'Hand it in closed, in its own container if you can. Never mix it or pour it away.',
     items: `
-      Chemikalien, Chemie, Haushaltschemikalien, Laborchemikalien, Hobbychemikalien, Reagenzien = Chemicals, household chemicals
-      Schadstoffe, Sondermüll, Sonderabfall, Problemabfall, Problemmüll, Problemstoffe, Giftmüll, Gefahrstoffe, gefährliche Abfälle, Schadstoffverpackung = Hazardous waste, toxic waste
-      Säure, Schwefelsäure, Salpetersäure, Ameisensäure, Königswasser = Acid
+      Chemikalien, Chemie, Haushaltschemikalien, Laborchemikalien, Hobbychemikalien, Reagenzien, Salpeter, Phenol, Chlorkalk, Natriumchlorat, Kaliumnitrat, Zyanid, Galvanikbäder, Schwermetalle, Cadmium, Arsenik = Chemicals, household chemicals
+      Schadstoffe, Sondermüll, Sonderabfall, Problemabfall, Problemmüll, Problemstoffe, Giftmüll, Gefahrstoffe, gefährliche Abfälle, Schadstoffverpackung, Giftstoffe, Altlasten, Umweltgifte, Schadstoffhaltige Abfälle = Hazardous waste, toxic waste
+      Säure, Schwefelsäure, Salpetersäure, Ameisensäure, Königswasser, Essigessenz = Acid
       Batteriesäure, Akkusäure = Battery acid
       Salzsäure = Hydrochloric acid
       Lauge, Natronlauge, Kalilauge, Ätznatron, Ätzmittel, Natriumhydroxid, Ätzkalk = Lye, caustic soda
@@ -33,7 +33,7 @@ export const chemicals: Theme = [
     en: 'Flammable and harmful to water. Hand it in tightly closed.',
     items: `
       Lösungsmittel, Lösemittel, Toluol, Xylol, Benzol, Äther, Chloroform, Trichlorethylen = Solvent
-      Verdünner, Verdünnung, Nitroverdünnung, Universalverdünner = Paint thinner, thinner
+      Verdünner, Verdünnung, Nitroverdünnung, Universalverdünner, Nitro, Verdünnungsmittel, Entlacker = Paint thinner, thinner
       Terpentin, Terpentinersatz, Testbenzin = Turpentine, white spirit
       Pinselreiniger = Brush cleaner
       Aceton, Azeton = Acetone
@@ -42,7 +42,7 @@ export const chemicals: Theme = [
       Brennpaste, Brenngel = Fuel gel
       Waschbenzin, Reinigungsbenzin, Wundbenzin, Fleckenwasser = Cleaning benzine
       Feuerzeugbenzin = Lighter fluid
-      Petroleum, Kerosin = Kerosene
+      Petroleum, Kerosin, Brennstoffe = Kerosene
       Lampenöl, Paraffinöl = Lamp oil
       Grillanzünder, Kohleanzünder, Kaminanzünder, Anzünder = Firelighters
       Heizöl, Ölschlamm = Heating oil`,
@@ -81,17 +81,17 @@ export const chemicals: Theme = [
     de: 'Auch kleine Reste sind giftig. Im Originalbehälter abgeben.',
     en: 'Even small leftovers are toxic. Hand them in inside their own container.',
     items: `
-      Abbeizer, Abbeizmittel, Lackentferner, Farbentferner, Ablauger = Paint stripper, paint remover
+      Abbeizer, Abbeizmittel, Lackentferner, Farbentferner, Ablauger, Ablaugemittel = Paint stripper, paint remover
       Holzschutzmittel, Holzschutz, Karbolineum, Carbolineum, Holzwurmmittel, Teeröl = Wood preservative, creosote
       Rostschutzmittel, Rostumwandler, Rostlöser, Entroster, Rostentferner, Rostschutz = Rust remover, rust inhibitor
       Bitumen, Bitumenanstrich, Dachlack, Kaltanstrich = Bitumen
       Teer = Tar
       Unterbodenschutz = Underseal
-      Pflanzenschutzmittel, Pestizide, Spritzmittel, Biozide, Pflanzengift = Pesticide
+      Pflanzenschutzmittel, Pestizide, Spritzmittel, Biozide, Pflanzengift, Schutzmittel, Beizmittel, Wühlmausmittel, Blattglanz = Pesticide
       Fungizide = Fungicide
       Unkrautvernichter, Herbizide, Unkrautvernichtungsmittel, Unkrautmittel, Glyphosat, Vernichter, Vernichtungsmittel = Weedkiller, herbicide
       Moosvernichter = Moss killer
-      Insektengift, Insektizide, Schädlingsbekämpfungsmittel, Bekämpfungsmittel, Ungeziefermittel = Insecticide
+      Insektengift, Insektizide, Schädlingsbekämpfungsmittel, Bekämpfungsmittel, Ungeziefermittel, Wespenspray, Fliegenspray, Läusemittel, Schädlingsmittel, Insektenmittel, Insektenschutzmittel, Vertilger, Vertilgungsmittel, DDT, Lindan, E605 = Insecticide
       Insektenspray, Mückenspray = Insect spray, bug spray
       Rattengift, Mäusegift, Giftköder, Giftweizen = Rat poison
       Gift, Arsen, Zyankali = Poison

@@ -24,10 +24,10 @@ export const children: Theme = [
     en: 'Give away what is still good. With electronics inside it is not for a bin.',
     items: `
       Kuscheltier, Stofftier, Plüschtier, Teddy, Teddybär = Soft toy, teddy bear, stuffed animal
-      Puppe, Barbie = Doll
+      Puppe, Barbie, Marionette, Mobile, Spieluhr = Doll
       Holzspielzeug = Wooden toy
       Bauklötze = Building blocks
-      Brettspiel, Gesellschaftsspiel, Spiel, Würfel = Board game
+      Brettspiel, Gesellschaftsspiel, Spiel, Würfel, Zauberwürfel, Schach, Kartenspiel, Domino = Board game
       Spielkarten = Playing cards
       Puzzle = Jigsaw puzzle, jigsaw, puzzle
       Schnuller, Nuckel = Dummy, pacifier
@@ -47,7 +47,7 @@ export const children: Theme = [
       Knete, Knetmasse, Modelliermasse, Slime, Salzteig, Fimo = Modelling clay, play dough
       Wachsmalstifte, Wachsmalkreide, Ölkreide = Crayons
       Kreide, Straßenkreide = Chalk
-      Wasserfarben, Tuschkasten, Malkasten, Farbkasten = Watercolours
+      Wasserfarben, Tuschkasten, Malkasten, Farbkasten, Wasserfarbkasten, Deckfarben, Aquarellfarben, Plakafarbe = Watercolours
       Fingerfarbe = Finger paint
       Glitzer, Moosgummi, Pfeifenreiniger, Bastelmaterial = Glitter, craft supplies
       Bügelperlen = Fuse beads

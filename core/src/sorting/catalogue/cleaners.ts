@@ -6,7 +6,7 @@ export const cleaners: Theme = [
     de: 'Reste aufbrauchen oder abgeben, nie mischen. Die leere Flasche kommt in die Gelbe Tonne.',
     en: 'Use it up or hand it in, and never mix cleaners. The empty bottle goes in the yellow bin.',
     items: `
-      Reinigungsmittel, Reiniger, Putzmittel, Haushaltsreiniger, Allzweckreiniger, Pflegemittel = Cleaning products, cleaner, cleaning agent
+      Reinigungsmittel, Reiniger, Putzmittel, Haushaltsreiniger, Allzweckreiniger, Pflegemittel, Putzzeug, Reinigungsflüssigkeit, Teppichschaum, Polsterschaum, Geruchsentferner, Edelstahlpflege, Lederpflege, Lederfett, Steinpflege = Cleaning products, cleaner, cleaning agent
       Scheuermilch, Scheuermittel = Scouring cream
       Glasreiniger, Fensterreiniger, Fensterputzmittel = Glass cleaner, window cleaner
       Abflussreiniger, Rohrreiniger, Rohrfrei, Abflussfrei = Drain cleaner
@@ -16,6 +16,7 @@ export const cleaners: Theme = [
       Badreiniger, Sanitärreiniger = Bathroom cleaner
       Entkalker, Kalklöser, Kalkreiniger, Entkalkungsmittel = Descaler, limescale remover
       Bleichmittel, Bleiche, Chlorreiniger, Entfärber = Bleach
+      Textilfarbe, Batikfarbe, Stofffarbe = Fabric dye
       Schimmelentferner, Schimmelspray, Entferner = Mould remover, mold remover, remover
       Fleckenentferner, Fleckentferner, Fleckenmittel, Fleckensalz = Stain remover
       Desinfektionsmittel, Desinfektionsspray, Handdesinfektion = Disinfectant, hand sanitiser
@@ -34,7 +35,8 @@ export const cleaners: Theme = [
     de: 'Enthält Lösemittel oder reizende Stoffe. Ganz leere Fläschchen sind Verpackung.',
     en: 'Contains solvents or irritants. Completely empty bottles count as packaging.',
     items: `
-      Nagellack = Nail polish, nail varnish
+      Nagellack, UV-Gel = Nail polish, nail varnish
+      Liquid, E-Liquid = Vape liquid
       Nagellackentferner = Nail polish remover
       Haarfärbemittel, Haarfarbe, Blondierung, Haartönung, Färbemittel = Hair dye, dye
       Skiwachs = Ski wax`,
@@ -44,7 +46,7 @@ export const cleaners: Theme = [
     de: 'Wer Öl verkauft, muss dieselbe Menge Altöl kostenlos zurücknehmen. Nie in Abfluss oder Boden.',
     en: 'Whoever sells oil must take back the same amount of used oil free of charge. Never into a drain or the ground.',
     items: `
-      Altöl, Motoröl, Motorenöl, Öl, Mineralöl, Zweitaktöl = Engine oil, motor oil, used oil, waste oil, oil
+      Altöl, Motoröl, Motorenöl, Öl, Mineralöl, Zweitaktöl, Ölreste, Heizölreste, Ölemulsion, Emulsion, Bohröl, Schalöl, Waffenöl = Engine oil, motor oil, used oil, waste oil, oil
       Getriebeöl = Gear oil
       Maschinenöl, Schmieröl, Kettenöl, Kriechöl, Schmiermittel, Schmierstoffe = Lubricant, machine oil
       Schmierfett, Kettenfett = Grease
@@ -70,6 +72,7 @@ export const cleaners: Theme = [
       Diesel, Dieselöl = Diesel
       Benzinkanister, Reservekanister = Jerry can, petrol can
       Bremsflüssigkeit = Brake fluid
+      Hydraulikflüssigkeit, Servoöl, Batterieflüssigkeit = Hydraulic fluid
       Frostschutzmittel, Frostschutz, Glykol, Glysantin = Antifreeze
       Kühlflüssigkeit, Kühlerflüssigkeit, Kühlmittel = Coolant
       Enteiser, Enteiserspray = De-icer

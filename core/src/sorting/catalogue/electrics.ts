@@ -57,7 +57,7 @@ export const electrics: Theme = [
     de: 'Alles mit Stecker, Batterie oder Solarzelle ist Elektroschrott. Batterien vorher herausnehmen, wenn es geht.',
     en: 'Anything with a plug, battery or solar cell is electrical waste. Take batteries out first if you can.',
     items: `
-      Elektrogerät, Elektroschrott, Elektronik, Elektronikschrott, Elektrokleingerät, Elektroaltgerät, E-Schrott, Kleingerät, Haushaltsgerät, Gerät, Maschine, Apparat, Automat, Unterhaltungselektronik = Electrical device, electronics, e-waste, appliance, device, machine
+      Elektrogerät, Elektroschrott, Elektronik, Elektronikschrott, Elektrokleingerät, Elektroaltgerät, E-Schrott, Kleingerät, Haushaltsgerät, Gerät, Maschine, Apparat, Automat, Unterhaltungselektronik, Elektroartikel, Elektroteile, Elektronikbauteile, Relais, Kleinelektro, Gadget = Electrical device, electronics, e-waste, appliance, device, machine
       Elektrospielzeug, Lerncomputer, Toniebox, Tiptoi-Stift, Tamagotchi = Electronic toy
       Roboter = Robot
       Ferngesteuertes Auto = Remote-controlled car
@@ -74,7 +74,7 @@ export const electrics: Theme = [
     de: 'Kostenlos am Wertstoffhof; beim Neukauf muss der Händler das alte Gerät mitnehmen. Viele Orte holen es auch ab.',
     en: 'Free at the recycling centre; a dealer who delivers a new one must take the old one. Many towns also collect it.',
     items: `
-      Waschmaschine, Waschtrockner, Waschautomat, Elektrogroßgerät, Großgerät, weiße Ware = Washing machine, white goods
+      Waschmaschine, Waschtrockner, Waschautomat, Elektrogroßgerät, Großgerät, weiße Ware, Waschvollautomat = Washing machine, white goods
       Wäschetrockner, Trockner = Tumble dryer, dryer
       Wäscheschleuder, Schleuder = Spin dryer
       Geschirrspüler, Spülmaschine, Geschirrspülmaschine = Dishwasher
@@ -127,7 +127,7 @@ export const electrics: Theme = [
       Fritteuse, Friteuse = Deep fryer, fryer
       Heißluftfritteuse = Air fryer
       Waffeleisen = Waffle iron
-      Eierkocher = Egg cooker
+      Eierkocher, Joghurtbereiter, Eisbereiter, Bereiter, Wärmer, Warmhalteplatte, Sous-vide-Garer, Garer, Fondue, Crêpes-Maker, Popcornmaker, Maker = Egg cooker
       Dampfgarer = Food steamer
       Reiskocher = Rice cooker
       Entsafter, Saftpresse = Juicer
@@ -167,13 +167,14 @@ export const electrics: Theme = [
       Heizkissen = Heating pad
       Massagegerät, Vibrator = Massager
       Ventilator, Lüfter, Gebläse = Fan
+      Luftkühler = Air cooler
       Heizlüfter, Heizgerät, Elektroheizung, Heizstab = Fan heater, heater
       Heizstrahler = Radiant heater
       Nähmaschine = Sewing machine
       Uhr, Wanduhr = Clock
       Wecker, Radiowecker = Alarm clock
       Armbanduhr = Wristwatch, watch
-      Rauchmelder, Feuermelder, Melder = Smoke detector, smoke alarm, detector
+      Rauchmelder, Feuermelder, Melder, CO-Melder, Rauchwarnmelder = Smoke detector, smoke alarm, detector
       Alarmanlage = Burglar alarm
       Bewegungsmelder, Sensor = Motion sensor, sensor
       Thermostat, Stromzähler = Thermostat
@@ -187,8 +188,8 @@ export const electrics: Theme = [
       Aktenvernichter, Reißwolf, Schredder = Paper shredder, shredder
       Laminiergerät = Laminator
       Schreibmaschine = Typewriter
-      Fernbedienung, Fernsteuerung = Remote control, remote
-      Kopfhörer, Headset, Ohrhörer = Headphones, earbuds, earphones
+      Fernbedienung, Fernsteuerung, Sender, Empfänger, Garagentoröffner = Remote control, remote
+      Kopfhörer, Headset, Ohrhörer, Airpods, Hörer = Headphones, earbuds, earphones
       Mikrofon = Microphone
       Lautsprecher, Boxen, Soundbar, Subwoofer, Lautsprecherbox, Bluetooth-Box = Loudspeaker, speaker
       Radio, Kofferradio = Radio
@@ -210,6 +211,7 @@ export const electrics: Theme = [
       Fahrradlicht, Fahrradlampe = Bike light
       Dynamo = Dynamo
       Fahrradcomputer, Tacho = Bike computer
-      Aquarienpumpe, Pumpe, Teichpumpe, Tauchpumpe = Pump, aquarium pump`,
+      Aquarienpumpe, Pumpe, Teichpumpe, Tauchpumpe = Pump, aquarium pump
+      Zimmerbrunnen = Indoor fountain`,
   },
 ];

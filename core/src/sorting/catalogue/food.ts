@@ -8,7 +8,7 @@ export const food: Theme = [
     items: `
       Bioabfall, Biomüll, Küchenabfälle, organische Abfälle, Kompost, kompostierbare Abfälle = Organic waste, kitchen scraps, kitchen waste, food waste
       Obst, Obstschalen, Früchte, Fruchtschalen, Fruchtfleisch, Schalen, Schälabfälle = Fruit, fruit peel, peel, peelings, skins, rind
-      Gemüse, Gemüseschalen, Putzabfälle, Strunk = Vegetables, vegetable peel
+      Gemüse, Gemüseschalen, Putzabfälle, Strunk, Gemüseputzreste, Grünkohl, Aubergine, Rote Bete, Artischocke, Oliven, Blumenkohl, Wirsing, Fenchel, Pelle = Vegetables, vegetable peel
       Apfel, Apfelschalen, Apfelbutzen, Apfelgriebs, Kerngehäuse, Apfelkitsche = Apple, apple core
       Birne = Pear
       Quitte = Quince
@@ -56,6 +56,7 @@ export const food: Theme = [
     en: 'Peel off stickers first. Only small amounts on your own compost.',
     items: `
       Bananenschale, Banane = Banana peel, banana, banana skin
+      Datteln, Feigen, Trockenobst, Granatapfel, Nektarine = Dates, figs, dried fruit
       Zitrusfrüchte, Zitrusschalen, Südfrüchte, Grapefruit = Citrus fruit, citrus peel
       Mandarinen = Tangerine
       Zitronen = Lemon
@@ -97,12 +98,12 @@ export const food: Theme = [
       Tiefkühlkost = Frozen food
       Brot, Backwaren, Toast, Brezel, Krümel = Bread
       Brötchen, Semmel, Schrippe = Bread rolls
-      Kuchen, Torte = Cake
+      Kuchen, Torte, Waffeln, Lebkuchen, Zwieback = Cake
       Kekse, Plätzchen, Gebäck = Biscuits, cookies
       Nudeln, Teigwaren, Spaghetti = Pasta, noodles
       Reis = Rice
       Mehl, Grieß = Flour
-      Zucker = Sugar
+      Zucker, Backpulver, Kakao, Lebensmittelfarbe = Sugar
       Teig, Hefe = Dough
       Getreide, Körner = Grain
       Müsli, Haferflocken, Cornflakes = Muesli, cereal, oats
@@ -149,6 +150,8 @@ export const food: Theme = [
     en: 'Too liquid for the organic bin. Put it in residual waste, well closed.',
     items: `
       Suppe = Soup
+      Essig = Vinegar
+      Milch, Saft, Getränke = Milk, juice
       Soße, Sauce, Dressing = Sauce, gravy
       Senf = Mustard
       Mayonnaise = Mayonnaise

@@ -6,17 +6,17 @@ export const furniture: Theme = [
     de: 'Abholung anmelden oder zum Wertstoffhof bringen. Gut Erhaltenes nehmen Sozialkaufhäuser.',
     en: 'Book a collection or take it to the recycling centre. Charity shops take what is still good.',
     items: `
-      Möbel, Sperrmüll, Sperrgut, Mobiliar, Möbelstück, Einrichtungsgegenstände, Hausrat, Sperrabfall = Furniture, bulky waste
-      Sofa, Couch, Polstermöbel, Schlafsofa, Couchgarnitur, Sitzgarnitur, Kanapee, Polstergarnitur = Settee
+      Möbel, Sperrmüll, Sperrgut, Mobiliar, Möbelstück, Einrichtungsgegenstände, Hausrat, Sperrabfall, Kleinmöbel = Furniture, bulky waste
+      Sofa, Couch, Polstermöbel, Schlafsofa, Couchgarnitur, Sitzgarnitur, Kanapee, Polstergarnitur, Ottomane, Chaiselongue, Diwan, Wohnlandschaft = Settee
       Sessel, Fernsehsessel = Armchair
       Sitzsack = Beanbag
       Stuhl, Klappstuhl, Schaukelstuhl = Chair
       Bürostuhl, Drehstuhl, Schreibtischstuhl = Office chair
       Hocker, Schemel, Barhocker = Stool
       Bank, Eckbank, Sitzbank = Bench
-      Tisch, Esstisch, Couchtisch, Tischplatte, Tapeziertisch = Table
+      Tisch, Esstisch, Couchtisch, Tischplatte, Tapeziertisch, Theke, Tresen, Pult, Biertischgarnitur, Bierzeltgarnitur, Servierwagen = Table
       Schreibtisch, Sekretär, Rollcontainer = Desk
-      Kommode, Sideboard, Anrichte = Chest of drawers, dresser
+      Kommode, Sideboard, Anrichte, Buffet, Büfett, Lowboard, Kredenz = Chest of drawers, dresser
       Truhe = Chest
       Schublade = Drawer
       Nachttisch, Nachtschrank = Bedside table
@@ -34,6 +34,7 @@ export const furniture: Theme = [
       Tafel = Blackboard
       Staffelei = Easel
       Koffer, Reisekoffer, Trolley = Suitcase, luggage
+      Einkaufstrolley, Einkaufsroller = Shopping trolley
       Reisetasche = Travel bag
       Bügelbrett, Bügeltisch = Ironing board
       Kiste, Kasten, Werkzeugkasten = Crate, chest`,
@@ -46,7 +47,7 @@ export const furniture: Theme = [
       Schrank, Kleiderschrank, Schrankwand, Schranktür, Spiegelschrank = Wardrobe, cupboard, cabinet
       Vitrine = Display cabinet
       Regal, Bücherregal, Regalbrett, Einlegeboden = Shelf, shelves, bookcase
-      Bett, Bettgestell, Hochbett, Bettrahmen, Boxspringbett, Gestell = Bed, bed frame
+      Bett, Bettgestell, Hochbett, Bettrahmen, Boxspringbett = Bed, bed frame
       Wasserbett = Waterbed
       Lattenrost, Sprungrahmen, Federrahmen, Bettrost = Slatted frame
       Einbauküche, Küche, Küchenmöbel, Küchenschrank, Küchenzeile = Fitted kitchen, kitchen cabinet
@@ -63,7 +64,8 @@ export const furniture: Theme = [
       Teppichboden, Auslegeware, Auslegware, Teppichfliesen = Fitted carpet
       Jalousie, Plissee, Lamellenvorhang = Blinds
       Rollo = Roller blind
-      Gardinenstange, Gardinenleiste, Vorhangstange, Gardinenschiene = Curtain rod, curtain rail`,
+      Gardinenstange, Gardinenleiste, Vorhangstange, Gardinenschiene = Curtain rod, curtain rail
+      Campingtoilette, Chemietoilette, Campingklo = Camping toilet`,
   },
   {
     to: 'bulky',
@@ -87,7 +89,7 @@ export const furniture: Theme = [
       Teppichreste = Carpet offcuts
       Lampenschirm = Lampshade
       Schaumstoff, Schaumgummi = Foam, foam rubber
-      Dekoartikel, Deko, Dekoration, Nippes, Porzellanfigur = Ornaments, decorations
+      Dekoartikel, Deko, Dekoration, Nippes, Porzellanfigur, Souvenir, Andenken, Statue, Skulptur, Büste, Schneekugel = Ornaments, decorations
       Sanduhr = Hourglass
       Globus = Globe
       Spardose = Piggy bank

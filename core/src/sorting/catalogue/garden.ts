@@ -7,19 +7,19 @@ export const garden: Theme = [
     en: 'Without pots, wire or film. The green waste collection takes larger amounts.',
     items: `
       Gartenabfälle, Grünabfall, Grünschnitt, Grüngut, Grünzeug = Garden waste, green waste, yard waste
-      Laub, Blätter, Herbstlaub = Leaves, leaf
-      Blumen, Schnittblumen, Blumenstrauß, Blüten, Rosen, Tulpen, Strauß = Flowers, cut flowers, bouquet
+      Laub, Blätter, Herbstlaub, Nadelstreu = Leaves, leaf
+      Blumen, Schnittblumen, Blumenstrauß, Blüten, Rosen, Tulpen, Strauß, Blumengebinde, Blumenschmuck, Grabschmuck = Flowers, cut flowers, bouquet
       Trockenblumen = Dried flowers
       Pflanzen, Topfpflanzen, Zimmerpflanzen, Balkonpflanzen, Topfblumen, Orchidee, Geranien, Weihnachtsstern = Plants, houseplants, pot plants
       Kaktus, Kakteen = Cactus
-      Stauden, Farn, Ranken, Bambus, Stängel = Perennials
+      Stauden, Farn, Ranken, Bambus, Stängel, Gewächse, Bodendecker, Lavendel, Hortensie, Sonnenblume, Heidekraut, Stiele, Triebe, Ziergras = Perennials
       Schilf = Reeds
       Efeu = Ivy
       Unkraut, Wildkraut, Brennnesseln, Disteln, Giersch, Löwenzahn, Beikraut = Weeds, nettles
       Moos, Vertikutiergut = Moss
       Blumenzwiebeln, Knollen = Flower bulbs
       Samen, Saatgut = Seeds
-      Blumenerde, Pflanzerde, Topferde, Pflanzenerde, Wurzelballen = Potting soil
+      Blumenerde, Pflanzerde, Topferde, Pflanzenerde, Wurzelballen, Humus, Substrat, Kokosfasern = Potting soil
       Torf = Peat
       Fallobst = Windfall fruit
       Tannenzapfen, Zapfen = Pine cones
@@ -54,7 +54,7 @@ export const garden: Theme = [
     en: 'Thin pieces may go in the organic bin, cut up. The green waste site takes thick ones; your town sets size limits.',
     items: `
       Äste, Zweige, Reisig, Astwerk, Geäst, Astschnitt, Baumschnitt, Gehölzschnitt = Branches, twigs, prunings
-      Heckenschnitt, Strauchschnitt, Hecke, Sträucher, Strauch, Busch, Thuja, Gestrüpp, Rosenschnitt, Kirschlorbeer = Hedge cuttings, hedge trimmings, shrubs, hedge clippings
+      Heckenschnitt, Strauchschnitt, Hecke, Sträucher, Strauch, Busch, Thuja, Gestrüpp, Rosenschnitt, Kirschlorbeer, Buchsbaum, Koniferen, Gehölze, Schnittgut, Rückschnitt, Dornen, Brombeerranken, Rebschnitt = Hedge cuttings, hedge trimmings, shrubs, hedge clippings
       Baumstamm, Baum, Stammholz, Stamm = Tree trunk, tree, logs
       Wurzeln, Wurzelstock, Wurzelholz = Roots
       Baumstumpf, Stubben = Tree stump`,
@@ -78,6 +78,7 @@ export const garden: Theme = [
       Blumentopf, Übertopf, Pflanzkübel, Blumenkübel = Flowerpot, plant pot, planter
       Gartenschlauch, Schlauch, Wasserschlauch = Garden hose, hosepipe
       Teichfolie, Vogelnetz = Pond liner
+      Silofolie, Agrarfolie, Gewächshausfolie, Mulchfolie = Silage film
       Unkrautvlies, Gartenvlies = Weed fabric
       Blähton, Seramis, Tongranulat, Hydrokultur = Clay pebbles
       Gartenzwerg = Garden gnome
@@ -91,6 +92,7 @@ export const garden: Theme = [
     en: 'Not packaging. Many recycling centres collect hard plastic.',
     items: `
       Gießkanne = Watering can
+      Rasensprenger, Drucksprüher, Gartenspritze = Lawn sprinkler
       Blumenkasten, Balkonkasten = Window box`,
   },
   {

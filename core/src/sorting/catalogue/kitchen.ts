@@ -11,8 +11,11 @@ export const kitchen: Theme = [
       Geschirr, Essgeschirr, Service = Crockery, dishes
       Teller, Untertasse = Plate, saucer
       Untersetzer = Coaster
+      Salzstreuer, Pfeffermühle, Streuer, Gewürzmühle = Salt shaker, pepper mill
       Tasse, Kaffeetasse, Haferl = Mug, cup
+      Eierbecher = Egg cup
       Schüssel, Napf = Bowl
+      Butterdose, Zuckerdose = Butter dish
       Kanne, Teekanne, Kaffeekanne = Teapot
       Krug, Bierkrug = Jug
       Auflaufform = Casserole dish, baking dish
@@ -44,7 +47,7 @@ export const kitchen: Theme = [
     en: 'Coated or wet-strength, so it cannot be recycled as paper.',
     items: `
       Backpapier, Backtrennpapier = Baking paper, parchment paper
-      Muffinförmchen = Muffin cases
+      Muffinförmchen, Tortenspitze = Muffin cases
       Butterbrotpapier, Pergamentpapier, Wachspapier, Ölpapier, Pergament = Greaseproof paper, wax paper
       Papier (beschichtet), Pappe, Karton = Paper (coated), cardboard`,
   },
@@ -71,7 +74,7 @@ export const kitchen: Theme = [
     en: 'Small wooden things go in residual waste because they are often treated.',
     items: `
       Kochlöffel, Holzlöffel, Holzbesteck = Wooden spoon
-      Holzgegenstand, Kleinholz = Wooden object
+      Holzgegenstand, Kleinholz, Zigarrenkiste = Wooden object
       Nudelholz = Rolling pin
       Schneidebrett, Frühstücksbrett, Brettchen = Chopping board, cutting board
       Zahnstocher = Toothpick
@@ -86,13 +89,13 @@ export const kitchen: Theme = [
     en: 'Not packaging, so not for the yellow bin. As scrap metal it is recycled.',
     items: `
       Metallgegenstand, Metallteile, Kleinmetall, Metallwaren = Metal object
-      Kochtopf, Topf, Kochgeschirr, Emailletopf, Emaille = Saucepan, pot, cooking pot
+      Kochtopf, Topf, Kochgeschirr, Emailletopf, Emaille, Emailgeschirr, Emaillegeschirr = Saucepan, pot, cooking pot
       Topfdeckel = Saucepan lid
       Bräter = Roasting tin
       Schnellkochtopf = Pressure cooker
       Pfanne, Bratpfanne, Teflonpfanne = Frying pan, pan
       Wok = Wok
-      Besteck, Gabel, Löffel, Essbesteck = Cutlery, fork, spoon
+      Besteck, Gabel, Löffel, Essbesteck, Tortenheber, Silberbesteck = Cutlery, fork, spoon
       Messer, Küchenmesser = Knife, knives
       Taschenmesser = Penknife
       Backblech = Baking tray
@@ -100,6 +103,7 @@ export const kitchen: Theme = [
       Backform, Kuchenform, Springform = Cake tin
       Sieb = Sieve, colander
       Sparschäler = Peeler
+      Knoblauchpresse, Kartoffelpresse, Kartoffelstampfer, Fleischwolf = Garlic press, potato masher
       Schöpfkelle, Kelle = Ladle
       Schneebesen = Whisk
       Reibe = Grater
@@ -116,12 +120,13 @@ export const kitchen: Theme = [
     de: 'Keine Verpackung, also nicht in die Gelbe Tonne. Viele Wertstoffhöfe sammeln Hartplastik.',
     en: 'Not packaging, so not for the yellow bin. Many recycling centres collect hard plastic.',
     items: `
-      Kunststoffgegenstand, Kunststoff, Plastik, Hartplastik, Hartkunststoff, Plaste, stoffgleiche Nichtverpackungen, PVC = Plastic object, plastic, hard plastic
+      Kunststoffgegenstand, Kunststoff, Plastik, Hartplastik, Hartkunststoff, Plaste, stoffgleiche Nichtverpackungen, PVC, Bakelit, Melamin, Polyethylen, Polypropylen, Teflon, Thermoplast = Plastic object, plastic, hard plastic
       Frischhaltedose, Tupperdose, Tupperware, Vorratsdose, Gefrierdose = Food container
       Brotdose, Brotbox = Lunch box
       Plastikschüssel, Rührschüssel = Mixing bowl
       Salatschleuder = Salad spinner
       Trichter = Funnel
+      Zitronenpresse, Zitruspresse = Lemon squeezer
       Messbecher = Measuring jug
       Plastikgeschirr, Plastikbesteck, Einwegbesteck, Campinggeschirr = Plastic cutlery
       Trinkflasche, Fahrradflasche = Reusable water bottle
@@ -148,7 +153,7 @@ export const kitchen: Theme = [
       Bienenwachstuch = Beeswax wrap
       Platzset = Placemat
       Topflappen, Ofenhandschuh = Oven glove
-      Gummiband, Gummiring, Gummi, Einmachgummi, Weckgummi, Haushaltsgummi = Rubber band, rubber
+      Gummiband, Gummiring, Gummi, Einmachgummi, Weckgummi, Haushaltsgummi, Kautschuk, Latex, Hartgummi, Altgummi = Rubber band, rubber
       Bratschlauch = Roasting bag`,
   },
   {

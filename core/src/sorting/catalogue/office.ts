@@ -6,11 +6,11 @@ export const office: Theme = [
     de: 'Sauber und trocken. Folien und Warenproben entfernen; Heftklammern dürfen dranbleiben.',
     en: 'Clean and dry. Remove plastic wraps and samples; staples may stay.',
     items: `
-      Papier, Altpapier, Schreibpapier, Druckerpapier, Kopierpapier, Briefpapier, Computerpapier, Büropapier, Recyclingpapier = Paper, waste paper, printer paper
+      Papier, Altpapier, Schreibpapier, Druckerpapier, Kopierpapier, Briefpapier, Computerpapier, Büropapier, Recyclingpapier, Makulatur, Endlospapier, Papierreste, Knüllpapier, Umweltpapier, Blatt Papier, Ausdrucke, Kopien = Paper, waste paper, printer paper
       Zeitung, Zeitungspapier, Tageszeitung, Anzeigenblatt, Wochenblatt = Newspaper
       Zeitschrift, Illustrierte, Magazin, Hochglanzpapier = Magazine
       Comic = Comic
-      Prospekt, Werbung, Flyer, Broschüre, Reklame, Wurfsendung, Faltblatt, Drucksachen, Flugblatt = Leaflet, brochure, junk mail
+      Prospekt, Werbung, Flyer, Broschüre, Reklame, Wurfsendung, Faltblatt, Drucksachen, Flugblatt, Beilagen, Werbematerial, Reiseführer, Programmheft, Fahrplan = Leaflet, brochure, junk mail
       Katalog = Catalogue, catalog
       Telefonbuch, Branchenbuch = Phone book
       Heft, Schulheft, Schreibblock, Notizblock, Collegeblock, Block, Zeichenblock = Exercise book, notepad
@@ -21,7 +21,7 @@ export const office: Theme = [
       Postkarte, Karte, Ansichtskarte = Postcard, card
       Visitenkarte = Business card
       Grußkarte, Glückwunschkarte = Greeting card
-      Kalender, Wandkalender = Calendar
+      Kalender, Wandkalender, Kalenderblätter = Calendar
       Poster, Plakat = Poster
       Landkarte, Stadtplan = Map
       Beipackzettel = Package leaflet
@@ -42,8 +42,8 @@ export const office: Theme = [
     de: 'Persönliches vorher zerreißen oder schreddern.',
     en: 'Tear up or shred anything personal first.',
     items: `
-      Akten, Dokumente, Unterlagen, Rechnungen, Formulare = Documents, files
-      Briefe = Letters
+      Akten, Dokumente, Unterlagen, Rechnungen, Formulare, Arbeitsblätter = Documents, files
+      Briefe, Post, Lottoschein, Zeugnisse, Urkunden = Letters
       Papierschnipsel, Schredderpapier, Aktenschnipsel = Shredded paper`,
   },
   {
@@ -78,13 +78,13 @@ export const office: Theme = [
     items: `
       Fotos, Fotopapier, Fotografien, Polaroid, Farbfotos = Photos, photographs
       Fotoalbum, Album = Photo album
-      Kohlepapier, Durchschlagpapier, Blaupapier, Durchschreibepapier, Pauspapier = Carbon paper
+      Kohlepapier, Durchschlagpapier, Blaupapier, Durchschreibepapier, Pauspapier, Lichtpausen, Blaupausen = Carbon paper
       Transparentpapier, Glanzpapier = Tracing paper
       Krepppapier = Crepe paper
-      Aufkleber, Sticker, Trägerpapier, Klebefolie = Stickers
+      Aufkleber, Sticker, Trägerpapier, Klebefolie, Möbelfolie, Dekofolie, Fensterfolie, Wandtattoo = Stickers
       Etiketten, Klebeetiketten = Labels
       Klebeband, Tesafilm, Paketband, Tesa, Klebestreifen, Panzertape, Klebefilm = Sticky tape, tape, adhesive tape
-      Kreppband = Masking tape
+      Kreppband, Malerkrepp, Krepp, Abklebeband = Masking tape
       Isolierband = Insulating tape
       Laminierfolie, laminiertes Papier = Laminated paper`,
   },
@@ -107,7 +107,7 @@ export const office: Theme = [
     de: 'Kleinteile aus mehreren Stoffen kommen in den Restmüll.',
     en: 'Small things of mixed materials go in residual waste.',
     items: `
-      Kugelschreiber, Kuli, Stift, Mine, Tintenroller, Schreibgerät = Ballpoint pen, pen, biro
+      Kugelschreiber, Kuli, Stift, Mine, Tintenroller, Schreibgerät, Büromaterial, Schreibwaren, Büroartikel, Schulsachen = Ballpoint pen, pen, biro
       Filzstift, Marker, Edding, Fineliner, Filzschreiber, Faserstift = Felt-tip pen
       Textmarker = Highlighter
       Bleistift, Spitzerabfall = Pencil
@@ -117,7 +117,7 @@ export const office: Theme = [
       Spitzer, Anspitzer = Pencil sharpener
       Klebestift = Glue stick
       Korrekturroller, Korrekturband, Tipp-Ex = Correction tape
-      Stempel = Rubber stamp
+      Stempel, Briefmarken = Rubber stamp
       Stempelkissen = Ink pad
       Farbband, Schreibmaschinenband = Typewriter ribbon
       Mauspad = Mouse mat
@@ -144,7 +144,7 @@ export const office: Theme = [
     de: 'Aus wertvollem Polycarbonat; ohne Hülle abgeben. Einzelne dürfen in den Restmüll.',
     en: 'Made of valuable polycarbonate; hand it in without its case. Single ones may go in residual waste.',
     items: `
-      CD, CD-ROM, Compact Disc, Datenträger = CD
+      CD, CD-ROM, Compact Disc, Datenträger, Videospiel, Computerspiel, Hörspiel, Disc, Bildplatte, Minidisc = CD
       DVD = DVD
       Blu-ray = Blu-ray disc`,
   },
@@ -158,7 +158,7 @@ export const office: Theme = [
       Lineal, Geodreieck, Schablone = Ruler
       CD-Hülle, DVD-Hülle = CD case, DVD case
       Ablagekorb, Stehsammler = Letter tray
-      Plastikkarte, Kundenkarte = Loyalty card`,
+      Plastikkarte, Kundenkarte, Ausweishülle = Loyalty card`,
   },
   {
     to: 'metal',
@@ -166,13 +166,13 @@ export const office: Theme = [
     en: 'Collect small parts and hand them in as scrap. Single ones may go in residual waste.',
     items: `
       Büroklammer = Paper clip
-      Reißzwecke, Reißnagel = Drawing pin
+      Reißzwecke, Reißnagel, Heftzwecke, Zwecke, Pinnnadel = Drawing pin
       Heftklammer = Staples
       Locher, Zirkel = Hole punch
       Tacker = Stapler
       Schere, Nagelschere, Nagelknipser = Scissors
       Pinzette = Tweezers
-      Schlüssel = Key
+      Schlüssel, Schlüsselbund = Key
       Schloss, Vorhängeschloss = Padlock, lock
       Münzen = Coins
       Medaille = Medal

@@ -6,10 +6,11 @@ export const packaging: Theme = [
     de: 'Restentleert genügt, Spülen ist unnötig. Deckel und Pappmantel abtrennen, nichts ineinanderstapeln.',
     en: 'Scraped empty is enough, no need to rinse. Separate lids and card sleeves, and do not stack.',
     items: `
-      Verpackung (Kunststoff), Packung, Verkaufsverpackung, Leichtverpackung, Verbundverpackung, Verbundstoffe, Grüner Punkt, Gelber Sack, Plastikmüll, Behälter, Gebinde = Packaging (plastic), packet, wrapper, container, pack
+      Verpackung (Kunststoff), Packung, Verkaufsverpackung, Leichtverpackung, Verbundverpackung, Verbundstoffe, Grüner Punkt, Gelber Sack, Plastikmüll, Behälter, Gebinde, Umverpackung, Verbund, Verbundmaterial, Verpackungsmaterial, LVP, Behältnis = Packaging (plastic), packet, wrapper, container, pack
       Joghurtbecher, Quarkbecher, Sahnebecher, Puddingbecher = Yoghurt pot, yogurt cup, yoghurt cup, yogurt pot
+      Portionspackung, Milchdöschen, Kaffeesahnedöschen = Portion pot, sachet
       Plastikbecher, Becher = Plastic cup, tub
-      Margarinebecher, Margarinedose, Frischkäsebecher, Feinkostbecher = Margarine tub
+      Margarinebecher, Margarinedose, Frischkäsebecher, Feinkostbecher, Quarkschale, Margarineschale, Feinkostschale, Salatschale = Margarine tub
       Eisverpackung, Eisbecher, Eisdose = Ice cream tub
       Obstschale (Kunststoff), Gemüseschale, Plastikschale, Beerenschale, Kunststoffschale, Schale = Fruit punnet (plastic), punnet, plastic tray
       Fleischschale, Styroporschale = Meat tray
@@ -29,7 +30,8 @@ export const packaging: Theme = [
     items: `
       Getränkekarton, Tetrapak, Tetrapack, Milchkarton, Milchtüte, Saftkarton, Safttüte, Verbundkarton, Milchpackung, Getränkeverpackung, Trinkpäckchen, Saftpackung = Drink carton, milk carton, juice carton, beverage carton
       Butterpapier, Butterverpackung, Butterfolie = Butter wrapper
-      Chipsdose, Pringles-Dose = Crisp tube
+      Chipsdose, Pringles-Dose, Chipsrolle = Crisp tube
+      Bag-in-Box, Weinschlauch = Wine box
       Kaffeeverpackung, Kaffeetüte = Coffee bag
       Suppentüte, Standbeutel = Soup sachet, pouch
       Nachfüllbeutel, Nachfüllpack = Refill pack
@@ -48,16 +50,17 @@ export const packaging: Theme = [
       Zellophan, Cellophan, Blumenfolie = Cellophane
       Frischhaltefolie = Cling film, plastic wrap
       Luftpolsterfolie, Noppenfolie, Luftpolster, Knallfolie, Luftkissen, Blisterfolie = Bubble wrap, air cushions
-      Styropor, Styroporverpackung, Verpackungsstyropor, Polystyrol, Styroporformteile, EPS = Polystyrene, styrofoam
+      Styropor, Styroporverpackung, Verpackungsstyropor, Polystyrol, Styroporformteile, EPS, Styroporbox, Schaumpolystyrol = Polystyrene, styrofoam
       Verpackungschips, Styroporchips, Füllmaterial, Schaumstoffverpackung, Styroporflocken = Packing peanuts
       Chipstüte = Crisp packet, chip bag, crisp bag
       Süßigkeitenverpackung, Riegelverpackung, Schokoladenfolie, Bonbontüte = Sweet wrapper, chocolate wrapper
-      Bonbonpapier = Candy wrapper
+      Bonbonpapier, Kaugummipapier, Schokoladenpapier = Candy wrapper
       Nudeltüte = Pasta bag
       Brottüte = Bread bag
       Obstnetz, Netz, Kartoffelnetz, Zwiebelnetz, Orangennetz, Gemüsenetz, Apfelsinennetz = Fruit net, net
+      Verschlussclip, Brotclip, Clip = Bread clip
       Umreifungsband, Verpackungsband = Strapping
-      Blumenerdesack, Erdsack = Compost sack`,
+      Blumenerdesack, Erdsack, Sack, Kartoffelsack, Futtersack, Raschelsack = Compost sack, sack`,
   },
   {
     to: 'yellow',
@@ -72,6 +75,7 @@ export const packaging: Theme = [
       Sprühflasche = Spray bottle
       Waschmittelflasche, Weichspülerflasche, Waschmittelverpackung, Waschmittelbeutel, Putzmittelverpackung = Laundry detergent bottle
       Ketchupflasche = Ketchup bottle
+      Wasserflasche (Einweg), Colaflasche = Water bottle (single-use), soda bottle
       Tube, Senftube, Tomatenmarktube, Cremetube = Tube
       Zahnpastatube, Zahncremetube = Toothpaste tube
       Cremedose, Cremetiegel, Tiegel, Kosmetikverpackung, Schuhcremedose = Cream tub
@@ -92,14 +96,14 @@ export const packaging: Theme = [
       Verpackung (Metall), Packung, Behälter, Weißblech = Packaging (metal), container
       Konservendose, Dose, Büchse, Blechdose, Weißblechdose, Konserve, Fischdose, Aludose = Tin can, can, tin, food can
       Tierfutterdose, Katzenfutterdose, Hundefutterdose, Futterschale = Pet food tin
-      Alufolie, Aluminiumfolie, Silberpapier, Stanniol, Alupapier, Silberfolie = Aluminium foil, tin foil, aluminum foil, foil
+      Alufolie, Aluminiumfolie, Silberpapier, Stanniol, Alupapier, Silberfolie, Stanniolpapier = Aluminium foil, tin foil, aluminum foil, foil
       Aluschale, Grillschale, Aluminiumschale = Foil tray
       Kronkorken, Kronenkorken = Crown cap, bottle cap
       Deckel, Schraubdeckel, Schraubverschluss, Verschluss, Flaschenverschluss, Drehverschluss = Lid, screw cap, jar lid
-      Plastikkorken, Kunststoffkorken = Plastic cork
+      Korken (Kunststoff), Sektkorken, Weinkorken, Plastikkorken, Kunststoffkorken = Cork (plastic)
       Joghurtdeckel, Aludeckel = Yoghurt lid
       Keksdose, Teedose = Biscuit tin
-      Partyfass = Mini keg
+      Partyfass, Bierfässchen, Partyfässchen, Bierfass = Mini keg
       Teelichthülle, Teelichthülse, Teelichtbecher = Tea light cup`,
   },
   {
@@ -120,11 +124,13 @@ export const packaging: Theme = [
       Weinflasche = Wine bottle
       Sektflasche, Champagnerflasche = Champagne bottle
       Schnapsflasche, Spirituosenflasche, Likörflasche = Spirits bottle
+      Bierflasche (Einweg) = Beer bottle (single-use)
       Ölflasche, Speiseölflasche, Olivenölflasche = Oil bottle
       Essigflasche = Vinegar bottle
       Saftflasche, Sirupflasche = Juice bottle
       Marmeladenglas, Nutellaglas, Schraubglas = Jam jar, jar, glass jar
       Honigglas = Honey jar
+      Joghurtglas (Einweg) = Yoghurt jar (single-use)
       Konservenglas, Gurkenglas, Senfglas, Pestoglas = Pickle jar
       Gewürzglas = Spice jar
       Babygläschen, Gläschen, Babynahrungsglas, Breiglas = Baby food jar
@@ -143,10 +149,10 @@ export const packaging: Theme = [
     de: 'Unzerdrückt zurück in den Laden. Ohne Pfandzeichen: Glas ins Altglas, alles andere in die Gelbe Tonne.',
     en: 'Return it to the shop uncrushed. Without a deposit mark, glass goes in the bottle bank and the rest in the yellow bin.',
     items: `
-      Pfandflasche, Mehrwegflasche, Leergut, Pfand, Wasserflasche, Colaflasche, Mehrwegverpackung = Deposit bottle, returnable bottle, water bottle
+      Pfandflasche, Mehrwegflasche, Leergut, Pfand, Wasserflasche, Colaflasche, Mehrwegverpackung, Limonadenflasche, Sprudelflasche = Deposit bottle, returnable bottle, water bottle, soda bottle
       Bierflasche, Bügelflasche = Beer bottle
       Pfanddose, Bierdose, Coladose = Deposit can, beer can
-      Getränkekiste, Bierkasten, Getränkekasten, Bierkiste = Drinks crate, beer crate
+      Getränkekiste, Bierkasten, Getränkekasten, Bierkiste, Sprudelkiste, Wasserkiste, Wasserkasten, Pfandkiste = Drinks crate, beer crate
       Pfandglas, Joghurtglas, Mehrwegglas = Deposit jar
       Mehrwegbecher, Pfandbecher = Deposit cup`,
   },
@@ -163,9 +169,9 @@ export const packaging: Theme = [
     en: 'Fold it flat and remove film, polystyrene and heavy tape. Take large amounts to the recycling centre.',
     items: `
       Verpackung (Papier), Packung, Behälter = Packaging (paper), container
-      Karton, Pappe, Kartonage, Pappkarton, Wellpappe, Schachtel, Faltschachtel = Cardboard, cardboard box, box, carton
+      Karton, Pappe, Kartonage, Pappkarton, Wellpappe, Schachtel, Faltschachtel, Graupappe, Umkarton, Vollpappe, Pappdeckel, Eierhöcker = Cardboard, cardboard box, box, carton
       Versandkarton, Paket, Päckchen, Bananenkarton = Shipping box, parcel
-      Umzugskarton = Moving box
+      Umzugskarton, Bananenkiste = Moving box
       Schuhkarton = Shoebox
       Müslikarton, Cornflakespackung, Nudelkarton, Teeschachtel, Keksschachtel = Cereal box
       Pralinenschachtel = Chocolate box
@@ -180,11 +186,12 @@ export const packaging: Theme = [
     en: 'Only if clean and dry. Greasy or coated paper is not for the paper bin.',
     items: `
       Pizzakarton, Pizzaschachtel, Pizzaverpackung = Pizza box
+      Tiefkühlkarton = Frozen food box
       Eierkarton, Eierschachtel, Eierpappe, Eierverpackung = Egg carton, egg box
       Papiertüte, Papiertragetasche, Papiersack, Papierbeutel = Paper bag
       Bäckertüte, Brötchentüte = Bakery bag
       Mehltüte, Zuckertüte = Flour bag
-      Packpapier, Einwickelpapier, Kraftpapier = Packing paper, brown paper
+      Packpapier, Einwickelpapier, Kraftpapier, Blumenpapier, Füllpapier = Packing paper, brown paper
       Seidenpapier = Tissue paper
       Papprolle, Klopapierrolle, Toilettenpapierrolle, Papphülse, Versandrolle, Pappröhre = Cardboard tube, toilet roll, toilet paper roll
       Bierdeckel = Beer mat`,

@@ -10,14 +10,15 @@ export const pets: Theme = [
       Hundekot, Kot, Katzenkot, Tierkot, Hundekotbeutel, Kotbeutel, Fäkalien, Exkremente, Hundehaufen = Dog poo, dog waste, dog poop, faeces
       Vogelsand, Käfigsand = Bird sand
       Aquarienkies = Aquarium gravel
-      Tierhaare, Hundehaare, Katzenhaare = Pet hair`,
+      Tierhaare, Hundehaare, Katzenhaare = Pet hair
+      Geweih, Horn, Tierpräparat = Antlers`,
   },
   {
     to: 'residual',
     de: 'Pflanzliche Streu von Pflanzenfressern erlauben viele Orte auch in der Biotonne.',
     en: 'Many towns also allow plant-based bedding from plant eaters in the organic bin.',
     items: `
-      Kleintierstreu, Einstreu, Tierstreu, Kleintiermist, Hamsterstreu, Mist, Kaninchenmist = Pet bedding, small animal litter, manure`,
+      Kleintierstreu, Einstreu, Tierstreu, Kleintiermist, Hamsterstreu, Mist, Kaninchenmist, Pferdemist, Stallmist, Pferdeäpfel, Dung, Vogelkot, Taubenkot = Pet bedding, small animal litter, manure`,
   },
   {
     to: 'residual',
@@ -26,7 +27,7 @@ export const pets: Theme = [
     items: `
       Hundeleine, Maulkorb = Dog lead, leash
       Halsband = Collar
-      Hundespielzeug, Katzenspielzeug = Pet toy
+      Hundespielzeug, Katzenspielzeug, Kauknochen = Pet toy
       Futternapf, Fressnapf = Pet bowl
       Hundebett, Hundekorb, Katzenkorb = Dog bed`,
   },
@@ -47,6 +48,6 @@ export const pets: Theme = [
     de: 'Tierarztpraxis, Tierbestatter oder Tierkörperbeseitigung helfen. Sehr kleine Tiere erlauben viele Orte im Restmüll.',
     en: 'A vet, pet crematorium or rendering service will help. Many towns allow very small animals in residual waste.',
     items: `
-      Tierkadaver, totes Tier, Kadaver, Tierkörper, Tierleiche, toter Vogel, Schlachtabfälle = Dead animal, dead pet, carcass`,
+      Tierkadaver, totes Tier, Kadaver, Tierkörper, Tierleiche, toter Vogel, Schlachtabfälle, tote Maus, tote Ratte, tote Tiere = Dead animal, dead pet, carcass, dead mouse, dead bird`,
   },
 ];

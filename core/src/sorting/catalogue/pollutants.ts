@@ -25,7 +25,7 @@ export const pollutants: Theme = [
     de: 'Nie in Toilette oder Spüle. Apotheken nehmen sie freiwillig; wo der Müll verbrannt wird, ist meist auch der Restmüll erlaubt.',
     en: 'Never down the toilet or sink. Pharmacies take them voluntarily; where waste is incinerated, residual waste is usually allowed too.',
     items: `
-      Medikamente, Altmedikamente, Arzneimittel, Arznei, Medizin = Medicine, medication, drugs
+      Medikamente, Altmedikamente, Arzneimittel, Arznei, Medizin, Hormonpflaster, Insulin, Tierarzneimittel, Globuli, Impfstoff, Betäubungsmittel = Medicine, medication, drugs
       Antibiotika = Antibiotics
       Tabletten, Pillen, Dragees, Schmerzmittel = Pills, painkillers
       Zäpfchen = Suppositories

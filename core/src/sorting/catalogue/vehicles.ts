@@ -6,7 +6,7 @@ export const vehicles: Theme = [
     de: 'Reifenhändler und viele Wertstoffhöfe nehmen sie gegen Gebühr. Kein Sperrmüll.',
     en: 'Tyre dealers and many recycling centres take them for a fee. They are not bulky waste.',
     items: `
-      Autoreifen, Reifen, Altreifen, Winterreifen, Motorradreifen, Pkw-Reifen = Car tyre, tyre, tire`,
+      Autoreifen, Reifen, Altreifen, Winterreifen, Motorradreifen, Pkw-Reifen, Traktorreifen, Lkw-Reifen, Kompletträder, Autoräder = Car tyre, tyre, tire`,
   },
   {
     to: 'specialist',
@@ -25,7 +25,7 @@ export const vehicles: Theme = [
       Wohnwagen = Caravan
       Boot = Boat
       Anhänger = Trailer
-      Autoteile, Kfz-Teile, Kotflügel, Autositz, Fahrzeugteile, Getriebe = Car parts
+      Autoteile, Kfz-Teile, Kotflügel, Autositz, Fahrzeugteile, Getriebe, Autotür, Motorhaube, Karosserie, Autozubehör, Kühler, Kupplung, Anhängerkupplung, Lenkrad = Car parts
       Stoßstange = Bumper
       Stoßdämpfer = Shock absorber
       Katalysator = Catalytic converter`,
@@ -55,7 +55,7 @@ export const vehicles: Theme = [
     de: 'Zum Sperrmüll oder als Altmetall zum Wertstoffhof. Fahrbereites nehmen Selbsthilfewerkstätten.',
     en: 'Bulky waste, or scrap metal at the recycling centre. Community workshops take what still runs.',
     items: `
-      Fahrrad, Rad, Kinderfahrrad, Mountainbike, Rennrad, Einrad = Bicycle, bike
+      Fahrrad, Rad, Kinderfahrrad, Mountainbike, Rennrad, Einrad, Tandem, Lastenrad, Bike, Klapprad, Damenrad, Herrenrad = Bicycle, bike
       Tretroller, Roller, Cityroller = Kick scooter, scooter
       Fahrradanhänger = Bike trailer
       Dachbox = Roof box`,

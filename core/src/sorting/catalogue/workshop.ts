@@ -10,12 +10,14 @@ export const workshop: Theme = [
       Beton, Betonplatten, Stahlbeton = Concrete
       Estrich = Screed
       Ziegel, Ziegelsteine, Backsteine, Mauersteine, Klinker, Kalksandstein = Bricks
+      Kachelofen, Ofenkacheln, Kaminsteine = Tiled stove
       Schamotte = Firebricks
       Dachziegel, Dachpfannen, Dachsteine = Roof tiles
       Schiefer = Slate
       Fliesen, Kacheln, Wandfliesen, Bodenfliesen = Tiles
       Steine, Naturstein, Granit = Stones
       Marmor = Marble
+      Grabstein = Gravestone
       Pflastersteine, Gehwegplatten, Terrassenplatten, Randsteine = Paving stones
       Mörtel, Putz, Kalk, Lehm = Mortar
       Fliesenkleber = Tile adhesive
@@ -23,7 +25,7 @@ export const workshop: Theme = [
       Zement = Cement
       Sand, Spielsand = Sand
       Kies, Schotter, Kieselsteine = Gravel
-      Waschbecken, Sanitärkeramik, Waschtisch, Bidet = Washbasin, sink
+      Waschbecken, Sanitärkeramik, Waschtisch, Bidet, Becken = Washbasin, sink
       Toilette, Toilettenschüssel, Kloschüssel, WC, Toilettenbecken, WC-Becken, Klo, Urinal, Klosett = Toilet, toilet bowl`,
   },
   {
@@ -37,15 +39,16 @@ export const workshop: Theme = [
       Porenbeton, Gasbeton, Ytong = Aerated concrete
       Erdaushub, Bodenaushub, Erde, Mutterboden, Aushub = Soil, excavated earth
       Asphalt, Straßenaufbruch = Asphalt, tarmac
+      Klärschlamm, Schlamm, Teichschlamm = Sludge
       Fenster, Fensterrahmen, Dachfenster, Fensterladen = Window, window frame
       Fensterbank = Windowsill
-      Tür, Zimmertür, Haustür, Türblatt, Tor = Door
+      Tür, Zimmertür, Haustür, Türblatt, Tor, Garagentor, Gartentor = Door
       Türzarge, Zarge, Türrahmen = Door frame
       Rollladen = Roller shutter
       Markise = Awning
       Badewanne, Wanne = Bathtub, bath
       Spülkasten = Cistern
-      Duschkabine, Duschwand = Shower cubicle
+      Duschkabine, Duschwand, Duschabtrennung, Trennwand = Shower cubicle
       Duschwanne, Duschtasse = Shower tray
       Rohr, Abflussrohr, Kunststoffrohr, Kabelkanal, Leerrohr = Pipe
       Dachrinne, Regenrinne = Gutter
@@ -62,7 +65,8 @@ export const workshop: Theme = [
       Styroporplatten, Baustyropor, Styrodur, Deckenplatten = Polystyrene boards
       Holz (imprägniert), Außenholz, Gartenholz, Terrassendielen, Palisaden = Wood (treated), decking
       Zaun, Gartenzaun, Jägerzaun, Holzzaun, Zaunpfahl, Sichtschutz, Pfosten, Pfahl, Pergola = Fence, fence post
-      Gartenhaus = Shed`,
+      Gartenhaus = Shed
+      Gewächshaus, Carport, Wintergarten = Greenhouse`,
   },
   {
     to: 'centre',
@@ -78,7 +82,7 @@ export const workshop: Theme = [
     de: 'Der Wertstoffhof sammelt Altholz. Nicht im Ofen verbrennen; Holz vom Bau ist meist kein Sperrmüll.',
     en: 'The recycling centre collects waste wood. Do not burn it; building timber is usually not bulky waste.',
     items: `
-      Holz, Altholz, Bauholz, Abbruchholz, Brennholz = Wood, timber
+      Holz, Altholz, Bauholz, Abbruchholz, Brennholz, Pfähle, Rundholz, Schalholz = Wood, timber
       Bretter, Latten, Bohlen = Planks, boards
       Sockelleisten, Fußleisten, Leisten = Skirting board
       Balken, Kantholz = Beams
@@ -103,9 +107,10 @@ export const workshop: Theme = [
     de: 'Altmetall ist am Wertstoffhof kostenlos. Öl und andere Flüssigkeiten vorher entfernen.',
     en: 'Scrap metal is free at the recycling centre. Remove oil and other liquids first.',
     items: `
-      Altmetall, Schrott, Metall, Eisen, Stahl, Blech, Gusseisen, Alteisen, Edelstahl = Scrap metal, metal, steel
+      Altmetall, Schrott, Metall, Eisen, Stahl, Blech, Gusseisen, Alteisen, Edelstahl, Eisenwaren, Guss, Eisenteile = Scrap metal, metal, steel
       Buntmetall, Zink, Bronze, NE-Metalle = Non-ferrous metal
       Zinn = Pewter
+      Silber, Gold, Edelmetall = Silver, gold
       Blei = Lead
       Aluminium, Alu = Aluminium, aluminum
       Messing = Brass
@@ -116,7 +121,8 @@ export const workshop: Theme = [
       Geländer, Gitter = Railing
       Maschendraht, Maschendrahtzaun, Drahtzaun = Wire mesh
       Stacheldraht = Barbed wire
-      Metallfass, Blechfass, Zinkwanne = Metal drum`,
+      Metallfass, Blechfass, Zinkwanne = Metal drum
+      Milchkanne, Blecheimer, Zinkeimer = Milk churn, metal bucket`,
   },
   {
     to: 'metal',
@@ -126,9 +132,11 @@ export const workshop: Theme = [
       Schrauben, Muttern, Nieten, Haken, Bolzen, Unterlegscheiben = Screws, bolts
       Nägel = Nails
       Beschläge, Winkel = Fittings
+      Möbelrollen, Kugellager = Castors, ball bearings
       Scharnier = Hinge
       Türklinke, Türgriff, Griff = Door handle
       Draht, Blumendraht, Drahtbügel, Drahtseil = Wire
+      Spiralfeder, Sprungfeder, Stahlfeder = Metal spring
       Kette = Chain
       Wasserhahn, Armatur, Mischbatterie, Ventil = Tap, faucet
       Werkzeug, Feile, Meißel, Schraubstock, Spachtel = Tools
@@ -136,7 +144,7 @@ export const workshop: Theme = [
       Schraubenzieher, Schraubendreher = Screwdriver
       Zange = Pliers
       Hammer = Hammer
-      Säge, Sägeblatt, Hobel = Saw
+      Säge, Sägeblatt, Hobel, Fliesenschneider, Glasschneider, Bolzenschneider = Saw
       Axt, Beil = Axe
       Bohrer = Drill bit`,
   },
@@ -151,28 +159,30 @@ export const workshop: Theme = [
       Kitt, Fensterkitt = Putty
       Pinsel, Quast = Paintbrush
       Farbrolle, Malerrolle, Farbroller, Farbwalze = Paint roller
-      Kleister, Tapetenkleister = Wallpaper paste`,
+      Kleister, Tapetenkleister, Tapetenlöser, Tapetenablöser = Wallpaper paste`,
   },
   {
     to: 'residual',
     de: 'Kleine Mengen in den Restmüll, größere zum Wertstoffhof.',
     en: 'Small amounts go in residual waste, larger ones to the recycling centre.',
     items: `
-      Tapete, Raufaser, Raufasertapete, Vliestapete = Wallpaper
+      Tapete, Raufaser, Raufasertapete, Vliestapete, Borte, Bordüre = Wallpaper
       Abdeckfolie, Malerfolie, Malervlies, Baufolie = Dust sheet
+      Zementsack, Mörtelsack, Gipssack = Cement bag
       Abdeckplane, Plane = Tarpaulin
       Schleifpapier, Schmirgelpapier, Sandpapier, Schleifscheibe, Trennscheibe = Sandpaper
       Dübel = Wall plugs
       Styroporkugel, Styroporring = Polystyrene ball
       Kabelbinder = Cable ties
       Dichtung, Dichtungsring, Dichtungsband = Gasket, seal
+      Cutter, Teppichmesser, Cuttermesser = Box cutter
       Seil, Band, Strick = Rope
       Spanngurt, Gurt = Strap
       Schnur, Kordel, Bindfaden = String
       Zollstock, Maßband, Meterstab = Tape measure
       Wasserwaage = Spirit level
       Schutzbrille, Bauhelm = Safety goggles
-      Gehörschutz = Ear defenders
+      Gehörschutz, Ohrenschützer, Knieschoner, Schoner, Protektoren = Ear defenders
       Streusalz, Granulat = Road salt
       Streugut, Splitt, Streusplitt = Grit`,
   },
