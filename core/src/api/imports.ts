@@ -61,7 +61,8 @@ export interface ImportJob {
   progress: ImportProgress | null;
   /** What the reader needs to be told before it can read. Asking again is free. */
   missing: DocumentReading['missing'];
-  /** The last request to read. */
+  /** How often it was asked to read, and the last such request. */
+  readings: number;
   request: ReadRequest | null;
   /** The pages of the first file. */
   pageCount: number | null;

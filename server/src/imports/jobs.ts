@@ -18,6 +18,7 @@ export const viewOf = (job: JobRow): ImportJob => ({
   error: job.error,
   progress: job.progress,
   missing: job.missing,
+  readings: job.runs,
   request: job.request,
   pageCount: job.page_count,
   reading: job.state === 'review' ? job.reading : null,
