@@ -26,14 +26,14 @@ const WEEKDAY = '(?:Mo(?:ntag)?|Di(?:enstag)?|Mi(?:ttwoch)?|Do(?:nnerstag)?|Fr(?
 const BOILERPLATE = new RegExp(
   [
     '[\\p{So}\\p{Sk}\\u{FE0F}\\u{20E3}*!"„“]',
-    `(?:\\b(?:am|vom|auf|den|statt|für) )*(?:\\b${WEEKDAY}\\.?,? (?:den )?)?\\b\\d{1,2}\\. ?\\d{1,2}\\.(?:\\d{2,4})?`,
+    `(?:\\b(?:am|vom|auf|den|statt|für) ){0,3}(?:\\b${WEEKDAY}\\.?,? (?:den )?)?\\b\\d{1,2}\\. ?\\d{1,2}\\.(?:\\d{2,4})?`,
     '(?:\\b(?:ab|um|von|bis) )?\\b\\d{1,2}(?::\\d\\d(?: ?Uhr)?|(?:\\.\\d\\d)? ?Uhr)',
     '\\b20[1-4]\\d\\b|\\bKW ?\\d+',
     '\\b(?:wird|werden) (?:morgen |heute )?(?:abgeholt|geleert|abgefahren)\\.?',
     '\\b(?:nicht vergessen|auf Tour|bitte|heute|morgen(?: ist)?|today|tomorrow|reminder|achtung|erinnerung(?: (?:an|für))?)\\b',
     '\\b(?:(?:he)?raus|hinaus|bereit) ?stellen\\b',
-    '(?<![\\p{L}-])(?:(?:Müll|Muell|Abfall)?(?:abfuhr|abhol|leerungs|entsorgungs)(?:termine?|tag|zeit|kalender|plan)?|(?:Müll|Abfall)(?:kalender|termine?)|Abholung|Leerung|Entsorgung|Termin|collection|collecte)(?: (?:der|des|von|für|Ihrer|de|du))?(?!\\p{L})',
-    '\\b(?:Sonder|Ersatz|Nachhol|Ausweich)termin\\b|\\p{L}*(?:verschiebung|verlegung)\\b|\\bFeiertagsregelung',
+    '(?<![\\p{L}-]|\\bkeine? |\\bno )(?:(?:Müll|Muell|Abfall)?(?:abfuhr|abhol|leerungs|entsorgungs)(?:termine?|tag|zeit|kalender|plan)?|(?:Müll|Abfall)(?:kalender|termine?)|Abholung|Leerung|Entsorgung|Termin|collection|collecte)(?: (?:der|des|von|für|Ihrer|de|du))?(?!\\p{L})',
+    '\\b(?:Sonder|Ersatz|Nachhol|Ausweich)termin\\b|\\b[a-z]*ver(?:schiebung|legung)\\b|\\bFeiertagsregelung',
     '\\b(?:verschoben|verlegt|vorverlegt|vorgezogen|nachgeholt|geändert|moved)\\p{L}*(?: (?:wegen|wg\\.) \\p{L}+)?',
   ].join('|'),
   'giu',

@@ -67,7 +67,7 @@ function sortParts(parts: Part[]): { bins: Part[]; others: Part[] } {
   return { bins, others };
 }
 
-const nameOf = (text: string): string => spelledWell(tidy(text.slice(0, LONGEST_NAME)));
+const nameOf = (text: string): string => spelledWell(tidy(text)).slice(0, LONGEST_NAME).trimEnd();
 
 /** The bins in a calendar entry's title. A title that names no known waste, and is no notice, is a bin of its own. */
 export function readTitle(written: string): Title {
@@ -96,4 +96,4 @@ export function readTitle(written: string): Title {
 
 /** "Restmüll (Bezirk 2)" */
 export const nameWith = (name: string, detail: string): string =>
-  `${name} (${detail})`.slice(0, LONGEST_NAME);
+  `${name.slice(0, Math.max(20, LONGEST_NAME - detail.length - 3))} (${detail.slice(0, LONGEST_NAME - 23)})`;

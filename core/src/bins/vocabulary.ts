@@ -30,7 +30,7 @@ const ENDING = `(?:${VESSEL}|abf(?:all|aelle|uhr)?|mue?ll|stoff|gut|samm?l(?:ung
 /** A stem that no place name contains may stand anywhere in a word. */
 const within = (stems: string): string => `[a-z]*(?:${stems})[a-z]*`;
 /** A short stem takes only the usual endings: "Glastonne" counts, "Glashütte" does not. */
-const alone = (stems: string): string => `(?:${stems})(?:${ENDING}(?:en|[ens])?)*`;
+const alone = (stems: string): string => `(?:${stems})(?:${ENDING}(?:en|[ens])?){0,4}`;
 const anyOf = (...patterns: string[]): RegExp => new RegExp(`(?<![a-z])(?:${patterns.join('|')})(?![a-z])`);
 
 /** Where two match at the same place, the earlier one here wins. */
@@ -90,7 +90,11 @@ const MATERIALS: [Kind, RegExp][] = [
   ],
   [
     'glass',
-    anyOf(within('(?:alt|weiss|bunt|gruen|braun|hohl|behaelter)glas|glasverpack'), 'verres?', alone('glas')),
+    anyOf(
+      within('(?:alt|weiss|bunt|gruen|braun|hohl|behaelter)glas|glasverpack'),
+      'glass|verres?',
+      alone('glas'),
+    ),
   ],
   [
     'packaging',

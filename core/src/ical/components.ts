@@ -7,13 +7,39 @@ export interface Property {
   value: string;
 }
 
+const NAMES = [
+  'DTSTART',
+  'DTEND',
+  'DURATION',
+  'RRULE',
+  'RDATE',
+  'EXDATE',
+  'UID',
+  'RECURRENCE-ID',
+  'SEQUENCE',
+  'SUMMARY',
+  'DESCRIPTION',
+  'LOCATION',
+  'CATEGORIES',
+  'STATUS',
+  'TZID',
+  'TZOFFSETTO',
+] as const;
+
+export type PropertyName = (typeof NAMES)[number];
+
 export interface Component {
   name: string;
-  properties: Map<string, Property[]>;
+  properties: Partial<Record<PropertyName, Property[]>>;
   children: Component[];
 }
 
-const CONTENT_LINE = /^([\w-]+)[ \t]*(;(?:"[^"]*"|[^:"])*)?:/;
+const FOLD = /(?:\r{0,2}\n|\r)[ \t]/g;
+/** Most lines of a file are of no interest, and cost least if nothing matches them. */
+const WANTED_LINE = new RegExp(
+  `[\\r\\n](BEGIN|END|${NAMES.join('|')}) ?(;(?:"[^"\\r\\n]*"|[^:"\\r\\n])*)?:([^\\r\\n]*)`,
+  'gi',
+);
 const TOP_LEVEL = ['VEVENT', 'VTODO', 'VTIMEZONE'];
 
 const isLineEnd = (byte?: number): boolean => byte === 0x0a || byte === 0x0d;
@@ -33,16 +59,10 @@ export function mendSplitCharacters(file: Uint8Array): Uint8Array {
   return mended.subarray(0, length);
 }
 
-function unfoldedLines(text: string): string[] {
+function unfolded(text: string): string {
   // Templates indent whole files, which is not folding.
   const isIndented = !/^BEGIN: ?VEVENT/im.test(text) && /^[ \t]+BEGIN:VEVENT/im.test(text);
-  const lines: string[] = [];
-  for (const line of text.split(/[\r\n]+/)) {
-    if (isIndented) lines.push(line.trim());
-    else if (line[0] !== ' ' && line[0] !== '\t') lines.push(line);
-    else lines.push((lines.pop() ?? '') + line.slice(1));
-  }
-  return lines;
+  return isIndented ? text.replace(/^[ \t]+/gm, '') : text.replace(FOLD, '');
 }
 
 /** The events and time zones of all calendars in a text. */
@@ -50,17 +70,16 @@ export function componentsOf(text: string): Component[] {
   const start = text.search(/BEGIN: ?VCALENDAR/i);
   if (start < 0) throw new ICalendarRefusal(text.trim() ? 'not-a-calendar' : 'empty');
 
+  const lines = unfolded(text.slice(start));
   const components: Component[] = [];
   let top: Component | undefined;
   let current: Component | undefined;
   let isComplete = false;
-  for (const line of unfoldedLines(text.slice(start))) {
-    const match = CONTENT_LINE.exec(line);
-    if (!match) continue;
-    const name = (match[1] ?? '').toUpperCase();
-    const value = line.slice(match[0].length);
+  for (let line; (line = WANTED_LINE.exec(lines));) {
+    const name = (line[1] ?? '').toUpperCase() as PropertyName | 'BEGIN' | 'END';
+    const value = line[3] ?? '';
     if (name === 'BEGIN') {
-      current = { name: value.trim().toUpperCase(), properties: new Map(), children: [] };
+      current = { name: value.trim().toUpperCase(), properties: {}, children: [] };
       if (TOP_LEVEL.includes(current.name)) components.push((top = current));
       else top?.children.push(current);
       isComplete = false;
@@ -69,22 +88,19 @@ export function componentsOf(text: string): Component[] {
       current = top;
       isComplete = /^\s*VCALENDAR/i.test(value);
     } else if (current) {
-      const property = { parameters: match[2] ?? '', value };
-      const earlier = current.properties.get(name);
+      const property = { parameters: line[2] ?? '', value };
+      const earlier = current.properties[name];
       if (earlier) earlier.push(property);
-      else current.properties.set(name, [property]);
+      else current.properties[name] = [property];
     }
   }
   if (!isComplete) throw new ICalendarRefusal('cut-off');
   return components;
 }
 
-export const propertyOf = (component: Component, name: string): Property | undefined =>
-  component.properties.get(name)?.[0];
-
 /** The first value of a property, unescaped, or the empty text. */
-export function textOf(component: Component, name: string): string {
-  const value = propertyOf(component, name)?.value.trim() ?? '';
+export function textOf({ properties }: Component, name: PropertyName): string {
+  const value = properties[name]?.[0]?.value.trim() ?? '';
   if (!value.includes('\\')) return value;
-  return value.replace(/\\(.)/g, (_, escaped: string) => (/n/i.test(escaped) ? '\n' : escaped));
+  return value.replace(/\\./g, (pair) => (pair === '\\n' || pair === '\\N' ? '\n' : pair.slice(1)));
 }

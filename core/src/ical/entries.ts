@@ -1,9 +1,17 @@
 // From a file's events, with their series and exceptions, to one entry for each day.
-import { HOUR_MS, MINUTE_MS, type Time } from '../days/berlin.ts';
+import { MINUTE_MS, type Time } from '../days/berlin.ts';
 import { addDays, daysBetween, type Day, type DayRange } from '../days/day.ts';
 import { importWindow } from '../import/window.ts';
-import { propertyOf, textOf, type Component } from './components.ts';
-import { DAY_MINUTES, inBerlin, momentOf, wallClock, zonesOf, type Moment, type Zones } from './moments.ts';
+import { textOf, type Component, type PropertyName } from './components.ts';
+import {
+  DAY_MINUTES,
+  inBerlin,
+  minutesOfDay,
+  momentOf,
+  zonesOf,
+  type Moment,
+  type Zones,
+} from './moments.ts';
 import { daysOfRule, parseRule, type Rule } from './recurrence.ts';
 import { ICalendarRefusal, MOST_DATES } from './refusal.ts';
 
@@ -34,13 +42,18 @@ const LONGEST_TEXT = 1000;
 
 const WITHIN_A_DAY = /FREQ=(?:SECOND|MINUTE|HOUR)LY/i;
 
-const repeats = ({ properties }: Component): boolean => properties.has('RRULE') || properties.has('RDATE');
+const repeats = ({ properties }: Component): boolean => Boolean(properties.RRULE ?? properties.RDATE);
 const isCancelled = (event: Component): boolean => /^CANCEL/i.test(textOf(event, 'STATUS'));
 
+function firstMoment({ properties }: Component, name: PropertyName, zones: Zones): Moment | null {
+  const property = properties[name]?.[0];
+  return property ? momentOf(property, zones) : null;
+}
+
 /** Every readable value of a property. Of a period, that is its start. */
-function momentsOf(event: Component, name: string, zones: Zones): Moment[] {
+function momentsOf(event: Component, name: PropertyName, zones: Zones): Moment[] {
   const moments: Moment[] = [];
-  for (const { parameters, value } of event.properties.get(name) ?? []) {
+  for (const { parameters, value } of event.properties[name] ?? []) {
     for (const one of value.split(',')) {
       const moment = momentOf({ parameters, value: one.split('/', 1)[0] ?? '' }, zones);
       if (moment) moments.push(moment);
@@ -50,8 +63,9 @@ function momentsOf(event: Component, name: string, zones: Zones): Moment[] {
 }
 
 function minutesOf(event: Component, start: Moment, zones: Zones): number {
-  const [end] = momentsOf(event, 'DTEND', zones);
-  if (end) return (wallClock(inBerlin(end)) - wallClock(start)) / MINUTE_MS;
+  const end = firstMoment(event, 'DTEND', zones);
+  if (end) return (end.clock - start.clock) / MINUTE_MS;
+  if (!event.properties.DURATION) return 0;
   const [, weeks = 0, days = 0, hours = 0, minutes = 0] =
     /^P(?:(\d{1,3})W)?(?:(\d{1,3})D)?T?(?:(\d{1,3})H)?(?:(\d{1,5})M)?/i.exec(textOf(event, 'DURATION')) ?? [];
   return (Number(weeks) * 7 + Number(days)) * DAY_MINUTES + Number(hours) * 60 + Number(minutes);
@@ -59,12 +73,13 @@ function minutesOf(event: Component, start: Moment, zones: Zones): number {
 
 /** An exception takes from its series what it does not say itself. */
 function entryOf(event: Component, start: Moment, zones: Zones, series = event): Entry {
-  const text = (name: string): string => (textOf(event, name) || textOf(series, name)).slice(0, LONGEST_TEXT);
+  const text = (name: PropertyName): string =>
+    textOf(event.properties[name]?.[0]?.value ? event : series, name).slice(0, LONGEST_TEXT);
   const local = inBerlin(start);
   return {
     day: local.day,
     time: local.time,
-    minutes: minutesOf(event, local, zones),
+    minutes: minutesOf(event, start, zones),
     summary: text('SUMMARY'),
     categories: text('CATEGORIES'),
     description: text('DESCRIPTION'),
@@ -79,13 +94,13 @@ function lastDay(until: Moment, { time }: Entry): Day {
   // For whole days, 23:59 UTC means the end of that day, and only Berlin's midnight the start of the next.
   if (!time) return end.time === '00:00' ? end.day : until.day;
   // Writers disagree by an hour about summer time, so only a clearly earlier time ends the series the day before.
-  const isTooEarly = end.time && wallClock(end) + 2 * HOUR_MS <= wallClock({ day: end.day, time });
+  const isTooEarly = end.time && minutesOfDay(end.time) + 120 <= minutesOfDay(time);
   return isTooEarly && until.offset === 0 ? addDays(end.day, -1) : end.day;
 }
 
 /** The days of a series by its rule, or null if the rule cannot be read. */
 function daysOfSeries(rule: Rule, start: Moment, first: Entry, { window, spend }: Context): Day[] | null {
-  const until = rule.until ? momentOf({ parameters: '', value: rule.until }) : { day: window.until };
+  const until = momentOf({ parameters: '', value: rule.until || window.until });
   if (!until) return null;
   const shift = daysBetween(start.day, first.day);
   const last =
@@ -103,7 +118,7 @@ function daysOfSeries(rule: Rule, start: Moment, first: Entry, { window, spend }
 /** None if the event's dates cannot be read. */
 function entriesOfEvent(event: Component, exceptions: Component[], context: Context): Entry[] {
   const { zones, window } = context;
-  const [start] = momentsOf(event, 'DTSTART', zones);
+  const start = firstMoment(event, 'DTSTART', zones);
   if (!start) return [];
   const first = entryOf(event, start, zones);
   if (!repeats(event)) return [first];
@@ -118,7 +133,8 @@ function entriesOfEvent(event: Component, exceptions: Component[], context: Cont
     moment.time === start.time && moment.offset === start.offset
       ? addDays(moment.day, daysBetween(start.day, first.day))
       : inBerlin(moment).day;
-  const daysIn = (component: Component, name: string): Day[] => momentsOf(component, name, zones).map(dayOf);
+  const daysIn = (component: Component, name: PropertyName): Day[] =>
+    momentsOf(component, name, zones).map(dayOf);
 
   const days = new Map<Day, Entry>();
   const firstDays = rule && first.day < window.from ? [] : [first.day];
@@ -128,12 +144,14 @@ function entriesOfEvent(event: Component, exceptions: Component[], context: Cont
 
   for (const exception of exceptions) {
     const [replaces] = daysIn(exception, 'RECURRENCE-ID');
-    const [moved] = momentsOf(exception, 'DTSTART', zones);
+    const moved = firstMoment(exception, 'DTSTART', zones);
     if (!replaces) continue;
     if (isCancelled(exception)) days.delete(replaces);
     else if (moved) {
       const standIn = { ...entryOf(exception, moved, zones, event), rule };
-      const movesLaterOnes = /THISANDFUTURE/i.test(propertyOf(exception, 'RECURRENCE-ID')?.parameters ?? '');
+      const movesLaterOnes = /THISANDFUTURE/i.test(
+        exception.properties['RECURRENCE-ID']?.[0]?.parameters ?? '',
+      );
       context.spend(movesLaterOnes ? days.size : 0);
       for (const day of movesLaterOnes ? days.keys() : []) {
         if (day > replaces)
@@ -147,7 +165,7 @@ function entriesOfEvent(event: Component, exceptions: Component[], context: Cont
 
 /** Each event with the exceptions to its series. An exception whose series is missing stands for itself. */
 function withExceptions(events: Component[]): Map<Component, Component[]> {
-  const isException = (event: Component): boolean => event.properties.has('RECURRENCE-ID');
+  const isException = (event: Component): boolean => event.properties['RECURRENCE-ID'] !== undefined;
   const all = new Map(
     events.filter((event) => !isException(event)).map((event) => [event, [] as Component[]]),
   );

@@ -17,7 +17,8 @@ export interface Finding {
   isStop: boolean;
 }
 
-const MOST_TITLES = 2000;
+const MOST_TITLES = 1000;
+const MOST_STOPS = 3000;
 const WRITTEN_DATE = /\b\d\d?\.\d\d?\.(?:\d{4}|\d\d)\b/g;
 
 /** Reads each title once, however many entries carry it. */
@@ -63,6 +64,7 @@ export function findingsOf(entries: Entry[]): { findings: Finding[]; notices: nu
       add(entry, title, pickupOfEntry(entry, false), false);
     }
   }
+  if (stops.length > MOST_STOPS) throw new ICalendarRefusal('too-many-dates');
   for (const entry of joinRounds(stops)) {
     const title = titleOf(entry);
     add(entry, title, { ...pickupOfEntry(entry, true), ...stopOfEntry(entry, title, kerbside) }, true);

@@ -1,11 +1,13 @@
 // Dates and times as a file writes them, and as Berlin's clocks show them.
 import { berlinDay, berlinTime, MINUTE_MS, type Time } from '../days/berlin.ts';
-import { addMonths, DAY_MS, dayNumber, isDay, type Day } from '../days/day.ts';
-import { propertyOf, textOf, type Component, type Property } from './components.ts';
+import { addMonths, dayNumber, isDay, type Day } from '../days/day.ts';
+import { textOf, type Component, type Property } from './components.ts';
 import { daysOfRule, parseRule } from './recurrence.ts';
 
 export interface Moment {
   day: Day;
+  /** What its own clock shows, in milliseconds since 1970, for differences. */
+  clock: number;
   /** Missing for a whole day. */
   time?: Time;
   /** Minutes ahead of UTC. Missing where the time is Berlin's already. */
@@ -17,9 +19,12 @@ export type Zones = (id: string, day: Day) => number | undefined;
 
 const MOMENT =
   /^\s*(\d{4})-?(\d\d)-?(\d\d)(?:[T ]?(\d\d):?(\d\d)(?::?\d\d(?:\.\d+)?)?|T)?(Z|[+-]\d\d:?\d\d)?\s*$/i;
+/** Spares most dates the slower check. */
+const ALWAYS_A_DAY = /^2...-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])/;
 const UTC = /^(?:Etc\/)?(?:UTC|GMT|Z|Zulu|Universal)$/i;
 
 function minutesOf(offset: string): number {
+  if (offset === 'Z') return 0;
   const [, sign, hours = 0, minutes = 0] = /([+-])(\d\d):?(\d\d)/.exec(offset) ?? [];
   return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
 }
@@ -29,26 +34,22 @@ export function momentOf({ parameters, value }: Property, zones?: Zones): Moment
   if (!match) return null;
   const [, year, month, dayOfMonth, hours, minutes, suffix] = match;
   const day = `${year}-${month}-${dayOfMonth}`;
-  if (!isDay(day) || Number(hours) > 24 || Number(minutes) > 59) return null;
-  if (!hours) return { day };
+  if (!(ALWAYS_A_DAY.test(day) || isDay(day)) || Number(hours) > 24 || Number(minutes) > 59) return null;
+  const midnight = Date.UTC(Number(year), Number(month) - 1, Number(dayOfMonth));
+  if (!hours || (!suffix && /VALUE=DATE(?!-)/i.test(parameters))) return { day, clock: midnight };
   const time = `${hours}:${minutes}`;
-  if (suffix) return { day, time, offset: minutesOf(suffix) };
-  if (/VALUE=DATE(?!-)/i.test(parameters)) return { day };
   const zone = /TZID="?([^";]+)/i.exec(parameters)?.[1];
-  return { day, time, offset: zone ? (UTC.test(zone) ? 0 : zones?.(zone, day)) : undefined };
+  const offset = suffix ? minutesOf(suffix) : zone ? (UTC.test(zone) ? 0 : zones?.(zone, day)) : undefined;
+  return { day, clock: midnight + minutesOfDay(time) * MINUTE_MS, time, offset };
 }
-
-/** The milliseconds that a moment's own clock shows, for differences. */
-export const wallClock = ({ day, time }: Moment): number =>
-  dayNumber(day) * DAY_MS + (time ? minutesOfDay(time) * MINUTE_MS : 0);
 
 export const DAY_MINUTES = 24 * 60;
 
 export const minutesOfDay = (time: Time): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 
-export function inBerlin(moment: Moment): Moment {
+export function inBerlin(moment: Moment): Pick<Moment, 'day' | 'time'> {
   if (moment.offset === undefined) return moment;
-  const instant = wallClock(moment) - moment.offset * MINUTE_MS;
+  const instant = moment.clock - moment.offset * MINUTE_MS;
   return { day: berlinDay(instant), time: berlinTime(instant) };
 }
 
@@ -58,13 +59,15 @@ interface ClockChange {
 }
 
 function clockChanges(zone: Component, today: Day, spend: (days: number) => void): ClockChange[] {
+  const years = { from: addMonths(today, -24), until: addMonths(today, 24) };
   const changes = zone.children.flatMap((observance) => {
-    const start = propertyOf(observance, 'DTSTART');
+    const start = observance.properties.DTSTART?.[0];
     const first = start && momentOf(start)?.day;
     if (!first) return [];
     const rule = parseRule(textOf(observance, 'RRULE'));
-    const until = momentOf({ parameters: '', value: rule?.until ?? '' })?.day ?? addMonths(today, 24);
-    const days = rule ? daysOfRule(rule, first, { from: addMonths(today, -24), until }, spend) : [];
+    const end = momentOf({ parameters: '', value: rule?.until ?? '' })?.day ?? years.until;
+    const range = { ...years, until: end < years.until ? end : years.until };
+    const days = rule?.frequency === 'YEARLY' ? daysOfRule(rule, first, range, spend) : [];
     const offset = minutesOf(textOf(observance, 'TZOFFSETTO'));
     return [first, ...days].map((day) => ({ day, offset }));
   });

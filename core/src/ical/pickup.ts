@@ -12,7 +12,7 @@ const FURTHEST_MOVE = 14;
 const WEEKDAY = WEEKDAYS.de.join('|');
 const DATE = `(?:(?:am|dem|den|der) )?(?:(?:${WEEKDAY}|Mo|Di|Mi|Do|Fr|Sa|So)\\.?,? (?:den |dem )?)?(\\d{1,2}\\. ?\\d{1,2}\\.)`;
 const MOVED =
-  /(?:verschoben|verlegt|vorgezogen|nachgeholt|\p{L}*verschiebung|\p{L}*verlegung|(?:Ersatz|Nachhol)termin)/iu;
+  /(?:verschoben|verlegt|vorgezogen|nachgeholt|(?:Termin|Feiertags)?ver(?:schiebung|legung)|(?:Ersatz|Nachhol)termin)/i;
 const MAY_BE_MOVED = /versch[oi]|verleg|vorgez|nach(?:ge)?hol|statt|ersatz|urspr|eigentlich|moved|instead/i;
 const MOVED_FROM = new RegExp(
   `(?:statt|anstelle(?: vo[mn])?|\\bvo[mn]|(?:Ersatz|termin|nachgeholt) für|ursprünglich|eigentlich|moved from|instead of):? (?:${DATE}|(${WEEKDAY})(?!,? (?:bis|den|\\d)))`,

@@ -41,8 +41,17 @@ export function readICalendarText(text: string, today: Day): Reading {
   );
 }
 
+function textIn(file: Uint8Array): string {
+  try {
+    return decodeText(mendSplitCharacters(file));
+  } catch {
+    // Bytes that look like no European text.
+    throw new ICalendarRefusal('not-a-calendar');
+  }
+}
+
 /** The collections in an .ics file. Throws an `ICalendarRefusal` for a file that cannot be trusted as a whole. */
 export function readICalendar(file: Uint8Array, today: Day): Reading {
   if (file.length > MAX_ICALENDAR_BYTES) throw new ICalendarRefusal('too-large');
-  return readICalendarText(decodeText(mendSplitCharacters(file)), today);
+  return readICalendarText(textIn(file), today);
 }

@@ -1,6 +1,7 @@
 // Repeat rules, to the day. A rule is tried against each day of a bounded range, so none can run without end.
 import { DAY_MS, dayFromNumber, dayNumber, type Day, type DayRange } from '../days/day.ts';
 
+const LONGEST_RULE = 500;
 const FREQUENCIES = ['DAILY', 'WEEKLY', 'MONTHLY', 'YEARLY'] as const;
 const WEEKDAYS = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 
@@ -51,6 +52,7 @@ export function parseRule(text: string): Rule | null {
   };
   const { interval, count, weekStart, weekdays, months, monthDays, yearDays, weeks, positions } = rule;
   const isValid =
+    text.length <= LONGEST_RULE &&
     [interval, count].every((number) => Number.isSafeInteger(number) && number > 0) &&
     weekStart >= 0 &&
     weekdays.every(({ weekday, nth }) => weekday >= 0 && Math.abs(nth) <= 53) &&
@@ -61,9 +63,11 @@ export function parseRule(text: string): Rule | null {
 }
 
 const dateOf = (day: number): Date => new Date(day * DAY_MS);
+/** Sunday is 0, as in `WEEKDAYS`. */
+const weekdayOf = (day: number): number => ((day % 7) + 11) % 7;
 const firstOfMonth = (year: number, month: number): number => Date.UTC(year, month, 1) / DAY_MS;
 const startOfWeek = (day: number, { weekStart }: Rule): number =>
-  day - ((dateOf(day).getUTCDay() - weekStart + 7) % 7);
+  day - ((weekdayOf(day) - weekStart + 7) % 7);
 
 /** Whether a place, counted from 0, is among those that a rule counts from 1 or from the end. */
 const isAmong = (wanted: number[], index: number, length: number): boolean =>
@@ -93,18 +97,19 @@ function isInWantedWeek(day: number, rule: Rule): boolean {
 }
 
 function fits(day: number, rule: Rule): boolean {
-  const date = dateOf(day);
-  const onWeekday = rule.weekdays.filter(({ weekday }) => weekday === date.getUTCDay());
+  const onWeekday = rule.weekdays.filter(({ weekday }) => weekday === weekdayOf(day));
   if (rule.weekdays.length > 0 && onWeekday.length === 0) return false;
 
+  const date = dateOf(day);
   const [year, month] = [date.getUTCFullYear(), date.getUTCMonth()];
+  if (!isAmong(rule.months, month, 12)) return false;
+
   const ofMonth = [firstOfMonth(year, month), firstOfMonth(year, month + 1)] as const;
   const ofYear = [firstOfMonth(year, 0), firstOfMonth(year, 12)] as const;
   const [first, end] = rule.frequency === 'YEARLY' && rule.months.length === 0 ? ofYear : ofMonth;
   const nths = [0, Math.floor((day - first) / 7) + 1, -Math.ceil((end - day) / 7)];
   return (
     (onWeekday.length === 0 || onWeekday.some(({ nth }) => nths.includes(nth))) &&
-    isAmong(rule.months, month, 12) &&
     isAmong(rule.monthDays, day - ofMonth[0], ofMonth[1] - ofMonth[0]) &&
     isAmong(rule.yearDays, day - ofYear[0], ofYear[1] - ofYear[0]) &&
     (rule.weeks.length === 0 || isInWantedWeek(day, rule))

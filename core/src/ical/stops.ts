@@ -22,7 +22,7 @@ const LONGEST_STOP_MINUTES = 10 * 60;
 const BROUGHT = /mobil(?!i)|annahme|abgabe|anlieferung|sammel(?:stelle|platz|punkt)|bring|drop-?off/i;
 const CLOCK = '([01]?\\d|2[0-3])(?:[:.]([0-5]\\d))?';
 const HOURS = new RegExp(
-  `(?:\\b(?:jeweils|von|um|zwischen) )*(?<![\\d.:/-])${CLOCK}( ?Uhr)? ?(?:[-–]|bis|und) ?${CLOCK}(?!\\d|\\.\\d|\\. ?\\d)( ?Uhr| ?h\\b)?`,
+  `(?:\\b(?:jeweils|von|um|zwischen) ){0,2}(?<![\\d.:/-])${CLOCK}( ?Uhr)? ?(?:[-–]|bis|und) ?${CLOCK}(?!\\d|\\.\\d|\\. ?\\d)( ?Uhr| ?h\\b)?`,
   'gi',
 );
 const NOT_A_PLACE = /^.*?\d\.\d{2,4}\s|nicht vergessen!?|\b(?:Uhrzeit|Zeit|Hinweis|Stand(?:ort|platz)|Ort):/g;
