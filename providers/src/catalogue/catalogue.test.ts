@@ -5,6 +5,7 @@ import { array, object, string } from 'yup';
 import { locate } from '../lookup/locate.ts';
 import { MUNICIPALITY_NAMES } from '../places/places.ts';
 import { CONNECTED } from '../platforms/all.ts';
+import { LINKED } from './links.ts';
 import { parseSampleAddress } from './sample-address.ts';
 
 const AREAS = new Set(Object.keys(MUNICIPALITY_NAMES).flatMap((key) => [key, key.slice(0, 5)]));
@@ -52,4 +53,9 @@ test.each(CONNECTED.map((authority) => [authority.id, authority]))('%s is a vali
   const { municipality } = locate(parseSampleAddress(authority.sample));
   const served = authority.areas.some((area) => municipality?.id.startsWith(area));
   expect({ sample: authority.sample, served }).toEqual({ sample: authority.sample, served: true });
+});
+
+test('links are valid lines', () => {
+  expect(LINKED.filter((line) => !lineSchema.isValidSync(line, { strict: true }))).toEqual([]);
+  expect(new Set(LINKED.map(({ id }) => id)).size).toBe(LINKED.length);
 });
