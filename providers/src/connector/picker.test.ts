@@ -19,7 +19,7 @@ test('a choice carries the earlier ones, by name', async () => {
   const walk = (pick) =>
     [pick.village(['Hohkeppel', 'Lindlar'], name), pick.option('rhythm', ['weekly', 'monthly'], name)].join();
   const first = await ask(walk);
-  const second = await ask(walk, { choice: first.choices[0].id });
+  const second = await ask(walk, { choice: first.choices[1].id });
   expect(second).toMatchObject({ about: 'rhythm', choices: [{}, { id: 'place=Hohkeppel&rhythm=monthly' }] });
   expect(await ask(walk, { choice: second.choices[1].id })).toBe('Hohkeppel,monthly');
 });

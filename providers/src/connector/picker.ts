@@ -48,7 +48,7 @@ export class Picker {
     const entries = listOf('place', rows, describe);
     const village = matchVillage(entries, this.#request);
     const named = village.entries.length > 0 ? village : matchTown(entries, this.#request);
-    const villages = this.#withoutOtherTowns(entries);
+    const villages = this.#villagesAmong(entries);
     const step = this.#nextStep('place');
     if (named.sure && !village.sure && villages.length > named.entries.length && !this.#answers.has(step)) {
       this.#askVillage = this.#question('place', step, villages);
@@ -61,7 +61,7 @@ export class Picker {
   village<Row>(rows: Row[], describe: Describe<Row>): Row {
     const entries = listOf('place', rows, describe);
     const typed = matchVillage(entries, this.#request);
-    const all = { entries: this.#withoutOtherTowns(entries), sure: allAlike(entries) };
+    const all = { entries: this.#villagesAmong(entries), sure: allAlike(entries) };
     const match = typed.entries.length > 0 ? typed : all;
     return this.#one('place', this.#decide('place', this.#nextStep('place'), entries, match));
   }
@@ -135,12 +135,14 @@ export class Picker {
     return this.#decide('street', step, entries, offered);
   }
 
-  #withoutOtherTowns<E extends Entry>(entries: E[]): E[] {
-    const others = otherTownsOfDistrict(this.#request.municipalityId);
-    const { town } = this.#request;
-    return entries.filter(
-      ({ name }) => samePlace(name, town) || !others.some((other) => samePlace(name, other)),
-    );
+  /** The town's own row first, then all that are not another municipality. */
+  #villagesAmong<E extends Entry>(entries: E[]): E[] {
+    const { town, municipalityId } = this.#request;
+    const towns = [town, ...otherTownsOfDistrict(municipalityId)];
+    return [
+      ...entries.filter(({ name }) => samePlace(name, town)),
+      ...entries.filter(({ name }) => !towns.some((other) => samePlace(name, other))),
+    ];
   }
 
   /** Names a step of the walk, so that its answer is found again: "place", then "place2". */
