@@ -4,6 +4,8 @@ import type { Box, Size } from '../box.ts';
 export interface Blob extends Box {
   isDark: boolean;
   pixels: number;
+  /** How many level stretches it is made of. */
+  runs: number;
 }
 
 /** The patches on either side of the level that are at least this high. */
@@ -41,10 +43,12 @@ export function blobsAt(values: Uint8Array, { width, height }: Size, level: numb
       const left = starts[run]! - y * width;
       const right = starts[run + 1]! - y * width;
       let blob = blobs.get(root);
-      if (!blob) blobs.set(root, (blob = { left, top, right, bottom, isDark: isDark(run), pixels: 0 }));
+      if (!blob)
+        blobs.set(root, (blob = { left, top, right, bottom, isDark: isDark(run), pixels: 0, runs: 0 }));
       if (left < blob.left) blob.left = left;
       if (right > blob.right) blob.right = right;
       blob.pixels += right - left;
+      blob.runs++;
     }
   }
   return [...blobs.values()];

@@ -10,8 +10,8 @@ const LEAST_CONTRAST = 22;
 const areaOf = (box: Box): number => widthOf(box) * heightOf(box);
 const fillOf = (blob: Blob): number => blob.pixels / areaOf(blob);
 
-/** A stroke alone: an I or an l, but as likely a short rule between two cells. */
-export const isBar = (blob: Blob): boolean => widthOf(blob) < 0.3 * heightOf(blob) && fillOf(blob) > 0.7;
+/** How thick its strokes are, as a share of its height. */
+const strokeOf = (blob: Blob): number => blob.pixels / blob.runs / heightOf(blob);
 
 /**
  * Shapes that look like letters, dark on light or light on dark. The detector is made for words and
@@ -28,14 +28,9 @@ export function lettersOn(picture: Picture): Blob[] {
   const inside = (outer: Blob): Blob[] =>
     index.within(outer).filter((inner) => inner !== outer && encloses(grown(outer, 1), inner));
 
-  // A tile holds a letter as a letter holds its counter, but a counter is small or plump.
-  const isTile = (outer: Blob): boolean =>
-    fillOf(outer) > 0.5 &&
-    inside(outer).some(
-      (inner) =>
-        inner.isDark !== outer.isDark && heightOf(inner) > 0.4 * heightOf(outer) && fillOf(inner) < 0.62,
-    );
-  const candidates = shapes.filter((shape) => !isTile(shape)).sort((a, b) => areaOf(b) - areaOf(a));
+  const candidates = shapes
+    .filter((shape) => !inside(shape).some((inner) => isTileAround(shape, inner)))
+    .sort((a, b) => areaOf(b) - areaOf(a));
   const covered = new Set<Blob>();
   return candidates.filter((letter) => {
     if (covered.has(letter)) return false;
@@ -47,10 +42,26 @@ export function lettersOn(picture: Picture): Blob[] {
 function hasLetterShape(blob: Blob): boolean {
   const [width, height, fill] = [widthOf(blob), heightOf(blob), fillOf(blob)];
   if (height > HIGHEST || width > 4 * height || width < 0.08 * height || fill < 0.18) return false;
-  return fill < 0.78 || width < 0.3 * height;
+  // A bar may be an I or an l, but is as likely a short rule between two cells.
+  return fill < (width < 0.3 * height ? 0.7 : 0.8) && strokeOf(blob) < 0.62;
 }
 
-/** Whether the box's rim and its ink both keep clear of the level, which noise and gradients do not. */
+/** A tile or a cell holds a letter as a letter holds its counter, but a counter is small or plump. */
+function isTileAround(outer: Blob, inner: Blob): boolean {
+  const share = heightOf(inner) / heightOf(outer);
+  if (share < 0.36) return false;
+  if (inner.isDark === outer.isDark) {
+    const margin = Math.min(inner.top - outer.top, outer.bottom - inner.bottom);
+    return fillOf(outer) > 0.45 && margin > 0.1 * heightOf(outer);
+  }
+  if (widthOf(outer) < 0.74 * heightOf(outer)) return false;
+  return (
+    fillOf(outer) > 0.3 &&
+    (fillOf(inner) < 0.6 || inner.runs > 1.25 * heightOf(inner) || strokeOf(outer) > 0.42)
+  );
+}
+
+/** Whether it has a plain ground above and below it, well clear of its ink. Noise and crossing rules have not. */
 function standsOut(blob: Blob, level: number, grey: Uint8Array, width: number): boolean {
   const sign = blob.isDark ? 1 : -1;
   let deepest = 0;
@@ -58,11 +69,15 @@ function standsOut(blob: Blob, level: number, grey: Uint8Array, width: number): 
     for (let x = blob.left; x < blob.right; x++)
       deepest = Math.max(deepest, sign * (level - grey[y * width + x]!));
   }
-  let rim = 0;
-  for (let x = blob.left; x < blob.right; x++) {
-    rim += (grey[(blob.top - 2) * width + x] ?? level) + (grey[(blob.bottom + 1) * width + x] ?? level);
-  }
-  const clearance = sign * (rim / (2 * widthOf(blob)) - level);
+  const clearanceAt = (y: number): number => {
+    let least = 255;
+    for (let x = blob.left; x < blob.right; x++)
+      least = Math.min(least, sign * ((grey[y * width + x] ?? level) - level));
+    return least;
+  };
+  const above = Math.max(clearanceAt(blob.top - 2), clearanceAt(blob.top - 4));
+  const below = Math.max(clearanceAt(blob.bottom + 1), clearanceAt(blob.bottom + 3));
+  const clearance = Math.min(above, below);
   return (
     deepest >= LEAST_CONTRAST / 2 &&
     clearance >= LEAST_CONTRAST / 2 &&

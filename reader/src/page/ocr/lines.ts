@@ -2,7 +2,6 @@ import { BoxIndex } from '../box-index.ts';
 import { type Box, boxAround, centreY, grown, heightOf, widthOf } from '../box.ts';
 import { quantile } from '../quantile.ts';
 import type { Blob } from './blobs.ts';
-import { isBar } from './letters.ts';
 
 /** A row of text, from the top of its ink to the bottom. */
 export interface Line extends Box {
@@ -25,9 +24,22 @@ export function linesFrom(detected: Box[], letters: Blob[]): Line[] {
     for (const letter of line.letters) taken.add(letter);
   }
   for (const letter of letters) if (!taken.has(letter)) parts.push({ ...letter, letters: [letter] });
-  return joined(parts).filter(
-    (line) => !(line.letters.length === 1 && widthOf(line) < 0.3 * heightOf(line) && isBar(line.letters[0]!)),
+  const lines = joined(parts);
+  // A dot, a counter or a broken-off piece lies within its line.
+  const all = new BoxIndex(lines);
+  const pieces = new Set(
+    lines.flatMap((line) =>
+      all
+        .within(grown(line, 0, 0.1 * heightOf(line)))
+        .filter(
+          (other) =>
+            widthOf(other) < widthOf(line) &&
+            heightOf(other) < 1.2 * heightOf(line) &&
+            other.letters.length < 2,
+        ),
+    ),
   );
+  return lines.filter((line) => !pieces.has(line));
 }
 
 function lineIn(box: Box, inside: Blob[]): Line | undefined {
@@ -42,7 +54,10 @@ function lineIn(box: Box, inside: Blob[]): Line | undefined {
     (letter) => heightOf(letter) > 0.3 * height && heightOf(letter) < 1.5 * height,
   );
   const covered = letters.reduce((sum, letter) => sum + widthOf(letter), 0);
-  if (covered < 0.3 * widthOf(box)) return { ...grown(box, 0, -MARGIN * height), letters };
+  if (covered < 0.3 * widthOf(box)) {
+    const isIconAndNumber = inside.length > letters.length && widthOf(box) < 2 * height;
+    return isIconAndNumber ? undefined : { ...grown(box, 0, -MARGIN * height), letters };
+  }
   const { left, right } = boxAround([box, ...letters]);
   return { ...bandOf(letters), left, right, letters };
 }

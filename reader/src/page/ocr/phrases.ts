@@ -50,16 +50,22 @@ export function phrasesOf(picture: Picture, line: Line): Phrase[] {
 
 /** A column of pixels has ink if it varies. So neither an upright rule nor a change of ground counts. */
 function inksIn({ data, width }: Picture, area: Box): Span[] {
+  const greyAt = (x: number, y: number): number => {
+    const at = 3 * (y * width + Math.max(0, Math.min(width - 1, x)));
+    return (data[at]! + 2 * data[at + 1]! + data[at + 2]!) >> 2;
+  };
+  const aside = 2 + (heightOf(area) >> 3);
+  const isRuleAt = (x: number, y: number): boolean =>
+    greyAt(x, y) < Math.min(greyAt(x - aside, y), greyAt(x + aside, y)) - FAINTEST_INK;
   const ranges: number[] = [];
   for (let x = area.left; x < area.right; x++) {
     let [least, most] = [255, 0];
     for (let y = area.top; y < area.bottom; y++) {
-      const at = 3 * (y * width + x);
-      const grey = (data[at]! + 2 * data[at + 1]! + data[at + 2]!) >> 2;
+      const grey = greyAt(x, y);
       least = Math.min(least, grey);
       most = Math.max(most, grey);
     }
-    ranges.push(most - least);
+    ranges.push(isRuleAt(x, area.top) && isRuleAt(x, area.bottom - 1) ? 0 : most - least);
   }
   const reach = heightOf(area) >> 1;
   const inks: Span[] = [];

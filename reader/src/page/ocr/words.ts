@@ -6,8 +6,9 @@ import type { Phrase, Span } from './phrases.ts';
 /** Shares of the font size. */
 const CAPITAL = 0.73;
 const DESCENDER = 0.2;
-/** These stand in more white than other characters do. */
-const NARROW = /[1.,:/-]/;
+/** How much more white than usual stands around a character, in font sizes. */
+const BEARINGS: Record<string, number> = { '1': 0.09, '.': 0.04, ':': 0.06, '/': 0.04, ',': -0.03 };
+const NUMBER_WITH_LETTERS = /^(?=.*\d[.:]|.*[.:]\d|.*\d\d)[\doOlI.,:/-]+$/;
 
 /** Splits a phrase where the model saw a space or the ink shows one, which the model often overlooks. */
 export function wordsOf(phrase: Phrase, characters: Character[]): Word[] {
@@ -39,15 +40,18 @@ export function wordsOf(phrase: Phrase, characters: Character[]): Word[] {
     word.text += character.text;
     word.confidence = Math.min(word.confidence, character.confidence);
   });
-  return words;
+  return words.map((word) => ({ ...word, text: withDigits(word.text) }));
 }
+
+const withDigits = (text: string): string =>
+  NUMBER_WITH_LETTERS.test(text) ? text.replace(/o/gi, '0').replace(/[lI]/g, '1') : text;
 
 function spaceBetween(before: Character, after: Character, gaps: Span[], size: number): Span | undefined {
   const middle = (before.x + after.x) / 2;
   const [gap = { left: middle, right: middle }] = gaps
     .filter(({ left, right }) => (left + right) / 2 > before.x && (left + right) / 2 < after.x)
     .sort((a, b) => b.right - b.left - (a.right - a.left));
-  const bearings = 0.09 * [before, after].filter(({ text }) => NARROW.test(text)).length;
+  const bearings = (BEARINGS[before.text] ?? 0) + (BEARINGS[after.text] ?? 0);
   const width = (gap.right - gap.left) / size - bearings;
   return width > 0.26 || (after.spaceBefore > 0.05 && width > 0.13) || after.spaceBefore > 0.6
     ? gap

@@ -6,7 +6,7 @@ import { readPhoto } from './read-photo.ts';
 
 const DECODED_AREA = 13_000_000;
 /** Sharp knows more formats, such as SVG, which nobody's calendar is and which can load other files. */
-const SIGNATURES = /^(\xFF\xD8\xFF|\x89PNG|GIF8|RIFF.{4}WEBP|II\*\0|MM\0\*)/s; // eslint-disable-line no-control-regex
+const SIGNATURES = /^(\xFF\xD8\xFF|\x89PNG|GIF8|RIFF.{4}WEBP|II\*\0|MM\0\*)/s;
 
 const refuseAsBroken = (cause: unknown): never => {
   throw new ReaderRefusal('broken', { cause });
