@@ -4,11 +4,13 @@ import { matchNumber } from '../matching/match-number.ts';
 import { matchTown, matchVillage, samePlace } from '../matching/match-place.ts';
 import { isStreet, matchStreet } from '../matching/match-street.ts';
 import { nameKey, searchTerms } from '../matching/names.ts';
-import { otherTownsOfDistrict } from '../places/places.ts';
+import { districtAround } from '../places/places.ts';
 import type { Request, TypedAddress } from './address.ts';
 import { incomplete, notFound, optional, Stop, StreetsListed, Unavailable } from './stops.ts';
 
 const MOST_SEARCHES = 4;
+/** Names travel in choice ids, whose length is limited. */
+const LONGEST_NAME = 200;
 
 /** Says what a provider's row is called. */
 type Describe<Row> = (row: Row) => string | Entry;
@@ -18,7 +20,7 @@ const describeAll = <Row>(rows: Row[], describe: Describe<Row>): Described<Row>[
   rows.map((row) => {
     const described = describe(row);
     const entry = typeof described === 'string' ? { name: described } : described;
-    return { ...entry, name: tidy(entry.name), row };
+    return { ...entry, name: tidy(entry.name).slice(0, LONGEST_NAME), row };
   });
 
 function listOf<Row>(about: Question, rows: Row[], describe: Describe<Row>): Described<Row>[] {
@@ -46,9 +48,9 @@ export class Picker {
   /** From a list of towns, which may also hold their parts ("Alzenau-Hörstein") or some villages. */
   place<Row>(rows: Row[], describe: Describe<Row>): Row {
     const entries = listOf('place', rows, describe);
-    const village = matchVillage(entries, this.#request);
-    const named = village.entries.length > 0 ? village : matchTown(entries, this.#request);
     const villages = this.#villagesAmong(entries);
+    const village = matchVillage(villages, this.#request);
+    const named = village.entries.length > 0 ? village : matchTown(entries, this.#request);
     const step = this.#nextStep('place');
     if (named.sure && !village.sure && villages.length > named.entries.length && !this.#answers.has(step)) {
       this.#askVillage = this.#question('place', step, villages);
@@ -60,9 +62,9 @@ export class Picker {
   /** From a list of villages, where a row with the town's name is only the town's centre. */
   village<Row>(rows: Row[], describe: Describe<Row>): Row {
     const entries = listOf('place', rows, describe);
-    const typed = matchVillage(entries, this.#request);
-    const all = { entries: this.#villagesAmong(entries), sure: allAlike(entries) };
-    const match = typed.entries.length > 0 ? typed : all;
+    const villages = this.#villagesAmong(entries);
+    const typed = matchVillage(villages, this.#request);
+    const match = typed.entries.length > 0 ? typed : { entries: villages, sure: allAlike(entries) };
     return this.#one('place', this.#decide('place', this.#nextStep('place'), entries, match));
   }
 
@@ -138,10 +140,10 @@ export class Picker {
   /** The town's own row first, then all that are not another municipality. */
   #villagesAmong<E extends Entry>(entries: E[]): E[] {
     const { town, municipalityId } = this.#request;
-    const towns = [town, ...otherTownsOfDistrict(municipalityId)];
+    const towns = districtAround(municipalityId);
     return [
       ...entries.filter(({ name }) => samePlace(name, town)),
-      ...entries.filter(({ name }) => !towns.some((other) => samePlace(name, other))),
+      ...entries.filter(({ name }) => !towns.some((other) => samePlace(name, other.name))),
     ];
   }
 

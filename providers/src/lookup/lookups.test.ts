@@ -52,6 +52,19 @@ describe('places', () => {
     });
   });
 
+  test('a town that contradicts the postcode is a choice', async () => {
+    const list = authorityWith(async ({ pick }) => marked(pick.place(['Lindlar', 'Morsbach'], String)), {
+      areas: ['05374'],
+    });
+    const query = { postcode: '51789', place: 'Morsbach' };
+    const { choices } = await resolve([list], query);
+    const answers = await Promise.all(choices.map(({ id }) => resolve([list], { ...query, choice: id })));
+    expect(answers.map(({ city, collections }) => [city, collections[0].note])).toEqual([
+      ['Lindlar', 'Lindlar'],
+      ['Morsbach', 'Morsbach'],
+    ]);
+  });
+
   test('an unknown postcode and a town without a connector are different answers', async () => {
     const linked = [authorityWith(undefined, { evidence: 'none' })];
     expect(await resolve(linked, { postcode: '00000' })).toEqual({ status: 'not-found', field: 'postcode' });

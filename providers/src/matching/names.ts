@@ -1,4 +1,5 @@
 import { fold } from '@waste/core/text/fold';
+import { distance as editsBetween } from 'fastest-levenshtein';
 
 const ABBREVIATIONS: [RegExp, string][] = [
   [/strasse\b/g, 'str'],
@@ -18,22 +19,12 @@ export function nameKey(name: string): string {
 
 export const sameName = (a: string, b: string): boolean => nameKey(a) === nameKey(b);
 
-/** The edits (insert, delete, replace, swap) between two keys, or Infinity if there are over `most`. */
-function editsBetween(a: string, b: string, most: number): number {
-  if (a === b) return 0;
-  if (most === 0 || Math.abs(a.length - b.length) > most) return Infinity;
-  let at = 0;
-  while (a[at] === b[at]) at++;
-  const rest = (skipA: number, skipB: number): number =>
-    1 + editsBetween(a.slice(at + skipA), b.slice(at + skipB), most - 1);
-  const swapped = a[at] === b[at + 1] && a[at + 1] === b[at];
-  return Math.min(rest(1, 1), rest(1, 0), rest(0, 1), swapped ? rest(2, 2) : Infinity);
-}
-
 /** How far a name's key is from what was typed. Infinity means that it is not worth offering. */
 export function distance(typed: string, key: string): number {
-  const edits = editsBetween(typed, key, typed.length < 9 ? 1 : 2);
-  if (edits < Infinity || Math.min(typed.length, key.length) < 4) return edits;
+  const allowed = typed.length < 7 ? 1 : 2;
+  const edits = Math.abs(typed.length - key.length) > allowed ? Infinity : editsBetween(typed, key);
+  if (edits <= allowed) return edits;
+  if (Math.min(typed.length, key.length) < 4) return Infinity;
   if (key.startsWith(typed) || typed.startsWith(key)) return 3;
   return key.includes(typed) ? 4 : Infinity;
 }

@@ -13,16 +13,17 @@ const STATE_CODES = 'SH HH NI HB NW HE RP BW BY SL BE BB MV SN ST TH'.split(' ')
 export const POSTCODES: Record<string, string[]> = table.postcodes;
 export const MUNICIPALITY_NAMES: Record<string, string> = table.municipalities;
 
-export const municipalitiesOf = (postcode: string): Municipality[] =>
-  (POSTCODES[postcode] ?? []).map((id) => ({
-    id,
-    name: MUNICIPALITY_NAMES[id] ?? id,
-    state: `DE-${STATE_CODES[Number(id.slice(0, 2)) - 1]}` as State,
-  }));
+const municipalityOf = (id: string): Municipality => ({
+  id,
+  name: MUNICIPALITY_NAMES[id] ?? id,
+  state: `DE-${STATE_CODES[Number(id.slice(0, 2)) - 1]}` as State,
+});
 
-export function otherTownsOfDistrict(municipalityId: string): string[] {
-  const district = municipalityId.slice(0, 5);
-  return Object.keys(MUNICIPALITY_NAMES)
-    .filter((id) => id.startsWith(district) && id !== municipalityId)
-    .map((id) => MUNICIPALITY_NAMES[id] ?? id);
-}
+export const municipalitiesOf = (postcode: string): Municipality[] =>
+  (POSTCODES[postcode] ?? []).map(municipalityOf);
+
+const keysByDistrict = Map.groupBy(Object.keys(MUNICIPALITY_NAMES), (id) => id.slice(0, 5));
+
+/** All municipalities of one's district, itself included. */
+export const districtAround = (municipalityId: string): Municipality[] =>
+  (keysByDistrict.get(municipalityId.slice(0, 5)) ?? []).map(municipalityOf);
