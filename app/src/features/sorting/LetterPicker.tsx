@@ -46,7 +46,6 @@ const styles = StyleSheet.create({
   letters: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
     padding: 2,
     borderRadius: RADIUS,
   },
