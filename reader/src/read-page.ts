@@ -58,7 +58,7 @@ export async function readPage(page: Page, known: PageHints): Promise<PageFindin
     grids.flatMap((grid) => grid.cells),
     words,
   );
-  const { ruled, entries, sheet } = listsOf(outside, hints);
+  const { ruled, entries, sheet } = listsOf(outside, hints, grids.length > 0);
   const columns = cells.length > 0 ? [] : datedRows(entries ?? [], picture.width);
   const rows = columns.flatMap((column) => column.cells);
 

@@ -1,4 +1,5 @@
 import { boxOf } from '../geometry.ts';
+import { heightOf } from '../page/box.ts';
 import type { Word } from '../page/page.ts';
 import { commonest, shareOf } from '../statistics.ts';
 import { weekdayNamed } from '../text/calendar-words.ts';
@@ -20,10 +21,19 @@ export const withLabelsApart = (words: Word[]): Word[] =>
     return [0, 1, 2].map((i) => partOf(word, cuts[i]!, cuts[i + 1]!)).filter(({ text }) => text);
   });
 
+/** OCR glues a weekday in small type to its number and garbles it: "17DI" becomes "17o1". */
+const GARBLED_LABEL = /^(\d\d?)[\p{L}\d]{1,2}$/u;
+
 export const dayNumbersOf = (words: Word[]): DayNumber[] =>
   words.flatMap((word) => {
-    const day = Number(/^(\d\d?)[.*|]?$/.exec(word.text)?.[1]);
-    return day >= 1 && day <= LONGEST_MONTH ? [{ ...boxOf(word), day }] : [];
+    const whole = /^(\d\d?)[.*|]?$/.exec(word.text)?.[1];
+    const digits = whole ?? (word.confidence < 1 ? GARBLED_LABEL.exec(word.text)?.[1] : undefined);
+    const day = Number(digits);
+    if (!digits || day < 1 || day > LONGEST_MONTH) return [];
+    const right = whole
+      ? word.right
+      : Math.min(word.right, word.left + 0.55 * digits.length * heightOf(word));
+    return [{ ...boxOf(word), right, day }];
   });
 
 export const weekdayNamesOf = (words: Word[]): WeekdayName[] =>

@@ -1,9 +1,9 @@
 import { moved, onOneLine, overlapX, overlapY, transposed } from '../geometry.ts';
 import { boxAround, centreX, centreY, containsCentre, heightOf, widthOf, type Box } from '../page/box.ts';
-import { clusters, leastBy, median, range } from '../statistics.ts';
+import { clusters, leastBy, median, range, sum } from '../statistics.ts';
 import type { MonthHead } from '../text/month-heads.ts';
 import { firstWeekdayOf } from './day-labels.ts';
-import { dayRunsOf, pitchOf, type DayRun } from './day-runs.ts';
+import { completed, dayRunsOf, pitchOf, type DayRun } from './day-runs.ts';
 import { dividerIn, leadOf, turned, type View } from './dividers.ts';
 import type { DayCell, GridParts, MonthGrid, WeekdayName } from './grid.ts';
 
@@ -21,17 +21,25 @@ const FARTHEST_HEAD = 14;
 const FARTHEST_WEEKDAY = 3;
 /** In label heights. In a lower row, the label can only be in the middle. */
 const TALL_ROW = 2.2;
+const EARLIEST_END = 24;
 
 /** Months whose days run down the view, one below the other. */
 export function stripsOf(parts: GridParts, view: View): MonthGrid[] {
-  const runs = dayRunsOf(parts.numbers).sort((a, b) => a[0]!.top - b[0]!.top);
-  const bands = clusters(runs, (a, b) => overlapY(boxAround(a), boxAround(b)) > 0.5 * heightOf(boxAround(b)));
+  const runs = dayRunsOf(parts.numbers).sort((a, b) => b.length - a.length);
+  const bands = clusters(runs, (a, b) => overlapY(boxAround(a), boxAround(b)) > 0.3 * heightOf(boxAround(b)));
   return bands.flatMap((band) => {
-    const inOrder = clusters(band, (a, b) => overlapX(boxAround(a), boxAround(b)) > 0)
-      .map(([run]) => run)
-      .sort((a, b) => a[0]!.left - b[0]!.left);
+    // A shorter run of numbers counts tours or paragraphs.
+    if (!band.some((run) => run.at(-1)!.day >= EARLIEST_END)) return [];
+    const inOrder = completed(
+      clusters(
+        band.sort((a, b) => b.length - a.length),
+        (a, b) => overlapX(boxAround(a), boxAround(b)) > 0,
+      )
+        .map(([run]) => run)
+        .sort((a, b) => a[0]!.left - b[0]!.left),
+    );
     const heads = headsAbove(inOrder, parts);
-    const sharesNumbers = heads.length >= 3 && heads.length >= 2 * inOrder.length;
+    const sharesNumbers = heads.length >= 2 && heads.length >= 2 * inOrder.length && inOrder.length <= 2;
     const lanes = sharesNumbers
       ? lanesUnderHeads(inOrder, heads, view)
       : lanesOfRuns(inOrder, heads, parts, view);
@@ -64,7 +72,7 @@ function lineOf(run: DayRun): (y: number) => number {
 }
 
 function lanesOfRuns(read: DayRun[], heads: MonthHead[], parts: GridParts, view: View): Lane[] {
-  const runs = withUnreadRuns(read);
+  const runs = withUnreadRuns(read, heads);
   const offset = median(read.map((run) => labelStart(run, parts))) - 0.25 * parts.textHeight;
   const lefts = runs.map((run) => lineOf(run)(run[0]!.top) + offset);
   const pageWidth = view.isTransposed ? view.picture.height : view.picture.width;
@@ -77,14 +85,18 @@ function lanesOfRuns(read: DayRun[], heads: MonthHead[], parts: GridParts, view:
   });
 }
 
-/** Adds a column where one is missing between two others. */
-function withUnreadRuns(runs: DayRun[]): DayRun[] {
-  const gaps = runs.slice(1).map((run, i) => run[0]!.right - runs[i]![0]!.right);
-  const usual = gaps.toSorted((a, b) => a - b)[(gaps.length - 1) >> 1]!;
-  return runs.flatMap((run, i) => {
-    const lacksOne = Math.abs(gaps[i]! / usual - 2) < 0.08;
-    return lacksOne ? [run, run.map((number) => ({ ...number, ...moved(number, gaps[i]! / 2, 0) }))] : [run];
+/** Adds the columns of headings under which no numbers were read. */
+function withUnreadRuns(runs: DayRun[], heads: MonthHead[]): DayRun[] {
+  const pitch = median(heads.slice(1).map((head, i) => centreX(head) - centreX(heads[i]!)));
+  const runUnder = (head: MonthHead): DayRun | undefined =>
+    runs.findLast(([first]) => first!.left < centreX(head) && centreX(head) - first!.left < pitch);
+  const added = heads.flatMap((head) => {
+    const model = leastBy(heads.filter(runUnder), (other) => Math.abs(centreX(other) - centreX(head)));
+    if (!model || model === head) return [];
+    const away = Math.round((centreX(head) - centreX(model)) / pitch) * pitch;
+    return [runUnder(model)!.map((number) => ({ ...number, ...moved(number, away, 0) }))];
   });
+  return [...runs, ...added].sort((a, b) => a[0]!.left - b[0]!.left);
 }
 
 /** Where the labels begin, measured from the run's line. The weekday may come first. */
@@ -103,19 +115,18 @@ function labelStart(run: DayRun, { weekdays, textHeight }: GridParts): number {
 
 function lanesUnderHeads(runs: DayRun[], heads: MonthHead[], view: View): Lane[] {
   const first = heads[0]!;
-  const indices = heads.map(({ month }) => (month - first.month + 12) % 12);
-  const steps = heads.slice(1).map((head, i) => (indices[i + 1]! - indices[i]! + 12) % 12 || 1);
+  const steps = heads.slice(1).map((head, i) => (head.month - heads[i]!.month + 12) % 12 || 1);
   const width = median(steps.map((step, i) => (centreX(heads[i + 1]!) - centreX(heads[i]!)) / step));
-  const lead =
-    leadOf(
-      turned(view),
-      heads.map((head) => headOverDays(head, runs[0]!)),
-      width,
-    ) ?? width / 2;
+  const overDays = heads.map((head) => headOverDays(head, runs[0]!));
+  const lead = leadOf(turned(view), overDays, width) ?? width / 2;
+  // Headings that were not read leave room: after the numbers, between the others, or up to December.
+  const before = Math.max(0, Math.round((centreX(first) - lead - runs[0]![0]!.right) / width - 0.2));
+  const count = before + sum(steps) + 1;
+  const after = first.month - before === 1 && count > 6 ? Math.max(0, 12 - count) : 0;
   const months = heads.flatMap((head, i) =>
-    range(0, (steps[i] ?? 1) - 1).map((later) => ({
+    range(i === 0 ? -before : 0, (steps[i] ?? after + 1) - 1).map((later) => ({
       left: centreX(head) + later * width - lead,
-      head: later > 0 ? undefined : head,
+      head: later === 0 ? head : undefined,
     })),
   );
   return months.map(({ left, head }) => {
@@ -139,16 +150,26 @@ function gridOf(lane: Lane, weekdays: WeekdayName[], view: View): MonthGrid {
     return { ...number, left, right: left + width };
   });
   const tops = rowTops(rows, view);
-  const named: { day: number; weekday: number }[] = [];
-  const cells = rows.map((row, i): DayCell => {
-    const cell = { ...row, top: tops[i]!, bottom: tops[i + 1]! };
-    const name = leastBy(
-      weekdays.filter((name) => containsCentre(cell, name)),
+  const places = rows.map((row, i) => ({ ...row, top: tops[i]!, bottom: tops[i + 1]! }));
+  const names = places.map((place) =>
+    leastBy(
+      weekdays.filter((name) => containsCentre(place, name)),
       ({ left }) => left,
-    );
-    if (name) named.push({ day: row.day, weekday: name.weekday });
-    return { ...cell, labels: [run[i]!, name ?? []].flat().filter((label) => containsCentre(cell, label)) };
-  });
+    ),
+  );
+  const named = names.flatMap((name, i) => (name ? [{ day: run[i]!.day, weekday: name.weekday }] : []));
+  // Where a weekday was not read, it stands as it does on the nearest day where it was.
+  const nameAt = (i: number): Box[] => {
+    const model = leastBy(names.keys(), (j) => (names[j] ? Math.abs(i - j) : Infinity))!;
+    const name = names[model];
+    return name && named.length > 3
+      ? [moved(name, rows[i]!.left - rows[model]!.left, centreY(rows[i]!) - centreY(rows[model]!))]
+      : [];
+  };
+  const cells = places.map((place, i): DayCell => ({
+    ...place,
+    labels: [run[i]!, ...nameAt(i)].filter((label) => containsCentre(place, label)),
+  }));
   return { month: head?.month ?? null, year: head?.year ?? null, firstWeekday: firstWeekdayOf(named), cells };
 }
 

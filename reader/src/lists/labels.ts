@@ -36,8 +36,7 @@ const MOST_WORDS_OF_A_HEADING = 8;
 
 export function sheetOf(words: Word[], dates: Box[]): Sheet {
   const telling = words.filter(
-    ({ text }) =>
-      /[\p{L}\d]/u.test(text) && !/^\d\)$/.test(text) && (text.length > 11 || weekdayNamed(text) === null),
+    ({ text }) => /[\p{L}\d)]/u.test(text) && (text.length > 11 || weekdayNamed(text) === null),
   );
   const labels = phrasesOf(telling).map((phrase) => ({ ...phrase, mentions: mentionsIn(phrase.text) }));
   return { labels, dates, textHeight: median(dates.map(heightOf)) };

@@ -41,7 +41,7 @@ function bareDaysIn(phrase: Phrase): BareDay[] {
   return days;
 }
 
-/** The days that stand under or beside the name of their month, and the words that are neither. */
+/** The days that stand under or beside the name of their month, and the remaining words. */
 export function monthTableEntries(words: Word[], heads: MonthHead[]): { entries: Entry[]; rest: Word[] } {
   const others = words.filter((word) => !heads.some((head) => containsCentre(head, word)));
   const days = phrasesOf(others).flatMap(bareDaysIn);
@@ -71,7 +71,7 @@ export function monthTableEntries(words: Word[], heads: MonthHead[]): { entries:
   }));
   return {
     entries,
-    rest: others.filter((word) => !used.some((day) => onOneLine(day, word) && overlapX(day, word) > 1)),
+    rest: words.filter((word) => !used.some((day) => onOneLine(day, word) && overlapX(day, word) > 1)),
   };
 }
 

@@ -1,6 +1,8 @@
 import type { Sighting } from '../dates/sighting.ts';
 import type { YearHints } from '../dates/years.ts';
-import { heightOf } from '../page/box.ts';
+import { sharedArea } from '../geometry.ts';
+import { median } from '../statistics.ts';
+import { grown, heightOf } from '../page/box.ts';
 import type { Word } from '../page/page.ts';
 import { monthHeadsOf } from '../text/month-heads.ts';
 import { phrasesOf } from '../text/phrases.ts';
@@ -22,12 +24,13 @@ const EXAMPLE_REACH = { first: 12, next: 4 };
 const FEWEST_DATES_TO_ASK = 6;
 
 /** Finds the rules and the dates in a page's text, however they are written. */
-export function listsOf(words: Word[], hints: YearHints): PageLists {
+export function listsOf(printed: Word[], hints: YearHints, hasGrid: boolean): PageLists {
+  const words = withoutFootnoteMarks(printed);
   const [year] = hints.years;
   const rules = ruleSightings(words, year ?? Number(hints.today.slice(0, 4)));
   const written = phrasesOf(words.filter((word) => !rules.used.has(word))).map(entriesIn);
   const others = written.flatMap(({ rest }) => rest);
-  const tabled = monthTableEntries(others, monthHeadsOf(others));
+  const tabled = monthTableEntries(others, hasGrid ? [] : monthHeadsOf(others));
   const all = [...written.flatMap(({ entries }) => entries), ...tabled.entries];
   const sheet = sheetOf(tabled.rest, all);
   const inOrder = withoutExamples(all, sheet).sort((a, b) =>
@@ -40,6 +43,18 @@ export function listsOf(words: Word[], hints: YearHints): PageLists {
     entries: entries ?? (inOrder.length < FEWEST_DATES_TO_ASK ? [] : null),
     sheet,
   };
+}
+
+/** A raised "3)" is neither a day nor a tour. */
+function withoutFootnoteMarks(words: Word[]): Word[] {
+  const brackets = words.filter(({ text }) => text.startsWith(')'));
+  const usualHeight = median(words.map(heightOf));
+  const isMark = (word: Word): boolean =>
+    /^\d\)$/.test(word.text) ||
+    (/^\d$/.test(word.text) &&
+      heightOf(word) < 0.85 * usualHeight &&
+      brackets.some((bracket) => sharedArea(grown(word, heightOf(word) / 2), bracket) > 0));
+  return words.filter((word) => !isMark(word));
 }
 
 /** Leaves out the block of dates under a heading such as "Beispiel". */

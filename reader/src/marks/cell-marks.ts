@@ -1,9 +1,10 @@
 import type { DatedCell } from '../dates/grid-days.ts';
 import { areaOf, boxOf, sharedArea } from '../geometry.ts';
-import { containsCentre, grown, type Box } from '../page/box.ts';
+import { BoxIndex } from '../page/box-index.ts';
+import { containsCentre, grown, heightOf, type Box } from '../page/box.ts';
 import type { Word } from '../page/page.ts';
 import type { Picture } from '../page/picture.ts';
-import { leastBy } from '../statistics.ts';
+import { leastBy, sum } from '../statistics.ts';
 import { linesOf, phrasesOf } from '../text/phrases.ts';
 import { colourOf } from './colour.ts';
 import { drawnFigures, filledFigures, inkColour, type Figure } from './figures.ts';
@@ -31,16 +32,19 @@ export function markedDays(
     return { ...cell, samples, patches: patchesOf(samples, textHeight) };
   });
   const shading = shadingOf(painted);
-  const texts = words.filter(isText);
+  const texts = new BoxIndex(words.filter(isText));
   return painted.map((cell) => {
-    const own = texts.filter((word) => containsCentre(cell, word) && !isOnLabel(cell, word));
+    const own = texts
+      .within(cell)
+      .filter((word) => !isOnLabel(cell, word) && heightOf(word) < 1.2 * heightOf(cell));
     const marks = marksOf(cell, own, shading, textHeight).sort((a, b) => a.left - b.left);
     return { ...boxOf(cell), date: cell.date, confidence: cell.confidence, marks };
   });
 }
 
-const isOnLabel = ({ labels }: DatedCell, box: Box): boolean =>
-  labels.some((label) => sharedArea(label, box) > 0.5 * areaOf(box));
+/** A short word that reaches into a label is that label, misread. */
+const isOnLabel = ({ labels }: DatedCell, word: Word): boolean =>
+  sum(labels.map((label) => sharedArea(label, word))) > (word.text.length <= 4 ? 0.3 : 0.5) * areaOf(word);
 
 function marksOf(
   cell: PaintedCell & { samples: Samples },

@@ -77,7 +77,7 @@ function placedIn({ marks }: MarkedDay, meanings: Map<Mark, Meaning[]>): Placed[
       ...meaning,
       mark,
       zones,
-      following: looseCodes(marks[i + 1]),
+      following: i < first ? [] : looseCodes(marks[i + 1]),
     })),
   );
 }

@@ -3,7 +3,7 @@ import { containsCentre, grown, heightOf, widthOf, type Box } from '../page/box.
 import type { Word } from '../page/page.ts';
 import type { Picture } from '../page/picture.ts';
 import { leastBy } from '../statistics.ts';
-import { binsIn, mentionsIn, type PrintedBin } from '../text/bins.ts';
+import { binsIn, type PrintedBin } from '../text/bins.ts';
 import { phraseOf, phrasesOf, type Phrase } from '../text/phrases.ts';
 import { districtsIn } from '../text/tours.ts';
 import { isText } from './cell-marks.ts';
@@ -77,11 +77,13 @@ function entriesOf({ text, words, code, swatches, ground, ink }: Caption, side: 
   const namesBin = meaning.bins.length > 0;
   const figure = swatches[side];
   const entry = { ...meaning, code: code ?? BRACKETED_CODE.exec(text)?.[1] };
+  // A sentence that mentions a bin somewhere is no caption.
+  if (namesBin && words.length > 5 && binsIn(phraseOf(words.slice(0, 3)).text).length === 0) return [];
   if (figure)
     return [
       { ...entry, figure, colour: figure.colour, doubt: namesBin ? DOUBT.swatch : DOUBT.swatchOfNoBin },
     ];
-  const isHeading = words.length <= 5 || (mentionsIn(words[0]!.text).length > 0 && entry.code);
+  const isHeading = words.length <= 5 || entry.code;
   if (!namesBin || !isHeading) return [];
   if (ground) return [{ ...entry, colour: ground, doubt: DOUBT.ground }];
   if (!isGrey(ink)) return [{ ...entry, colour: ink, doubt: DOUBT.ink }];
@@ -104,7 +106,8 @@ function captionOf(phrase: Phrase, words: Word[], picture: Picture, cells: Box[]
   );
   if (!ground) return null;
 
-  const isBounded = (box: Box): boolean => heightOf(box) < heightOf(surroundings) - size;
+  const isBounded = (box: Box): boolean =>
+    box.top > surroundings.top + size / 4 && box.bottom < surroundings.bottom - size / 4;
   const fills = patches.filter(
     (patch) =>
       isBounded(patch) && !isWhite(patch.colour) && difference(patch.colour, ground.colour) > SAME_INK,
@@ -117,8 +120,12 @@ function captionOf(phrase: Phrase, words: Word[], picture: Picture, cells: Box[]
   const figures = [...filled, ...drawn].filter(
     (figure) =>
       widthOf(figure) < 8 * size &&
+      figure.left > surroundings.left + size / 2 &&
+      !isWhite(figure.colour) &&
       !cells.some((cell) => containsCentre(cell, figure)) &&
-      !texts.some((word) => word.text.length > 4 && containsCentre(word, figure)),
+      !texts.some(
+        (word) => word.text.length > 4 && (containsCentre(word, figure) || containsCentre(figure, word)),
+      ),
   );
   const swatches = swatchesOf(label, figures, size);
   const before = texts.filter(

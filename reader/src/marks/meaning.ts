@@ -122,15 +122,20 @@ function byColour(mark: Mark, legend: LegendEntry[]): Meaning[] | null {
     tours:
       isUnread && text.length < 5
         ? null
-        : [...best.districts, ...(tours ?? []).map((tour) => withoutInitial(tour, bin))],
+        : [
+            ...best.districts,
+            ...(tours ?? []).flatMap((tour) =>
+              best.figure?.hasInk || /\d/.test(tour) ? withoutInitial(tour, bin) || [] : tour,
+            ),
+          ],
     confidence: isClear ? CONFIDENCE.colour : DOUBTFUL,
     rest: tours ? undefined : text,
   }));
 }
 
-/** "R2" on the colour of Restmüll is its tour 2. */
+/** "R2" on the colour of Restmüll is its tour 2, and "R" alone is no tour. */
 const withoutInitial = (tour: string, { name }: PrintedBin): string =>
-  tour[0] === name[0] && /^.\d+$/.test(tour) ? tour.slice(1) : tour;
+  tour[0] === name[0] && /^.\d*$/.test(tour) ? tour.slice(1) : tour;
 
 function byCustom({ text }: Mark, hasLegend: boolean): Meaning[] | null {
   const codes = codesIn(text, (code) => (hasLegend && code.length < 2 ? undefined : customaryBins(code)));

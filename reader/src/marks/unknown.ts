@@ -29,9 +29,14 @@ function areAlike(a: Mark, b: Mark): boolean {
 
 /** The recurring marks that nothing explains, the commonest first. */
 export function unknownMarks<T extends MarkOnDay>(unexplained: T[]): [T, ...T[]][] {
+  const open = new Set(unexplained.map(({ mark }) => mark));
+  const known = ({ marks }: MarkedDay): Mark[] => marks.filter((mark) => !open.has(mark) || mark.text);
   const candidates = unexplained.filter(({ mark, day }) => {
     const isLooseCode = !mark.figure?.isFilled && mark.text !== '' && toursIn(mark.text);
-    return !isLooseCode && !day.marks.some(({ text }) => namesHoliday(text));
+    const isOfKnownMark = known(day).some(
+      (other) => other.figure?.isFilled && !mark.text && difference(other.colour, mark.colour) < SAME_INK,
+    );
+    return !isLooseCode && !isOfKnownMark && !day.marks.some(({ text }) => namesHoliday(text));
   });
   return clusters(candidates, (a, b) => areAlike(a.mark, b.mark))
     .filter((group) => new Set(group.map(({ day }) => day.date)).size >= FEWEST_DAYS)

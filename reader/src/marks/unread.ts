@@ -1,6 +1,7 @@
 import { grown, heightOf, widthOf } from '../page/box.ts';
 import type { Page } from '../page/page.ts';
-import { difference } from './colour.ts';
+import { clusters, shareOf } from '../statistics.ts';
+import { difference, SAME_INK } from './colour.ts';
 import { likeness } from './figures.ts';
 import type { LegendEntry } from './legend.ts';
 import type { Mark, MarkedDay } from './mark.ts';
@@ -8,37 +9,55 @@ import type { Mark, MarkedDay } from './mark.ts';
 const WELL_READ = 0.9;
 const LEGIBLE = 0.5;
 const SAME_ICON = { likeness: 0.85, difference: 12 };
+const LONGEST_CODE = 4;
+/** Where this share of the codes of one colour use one alphabet, the others do too. */
+const SHARE_OF_ALPHABET = 0.7;
+const ALPHABETS = ['0123456789/+,- ', 'ABCDEFGHIJKLMNOPQRSTUVWXYZ/+, '];
 
-/** Reads tiles and strokes one by one where the page's text has missed them, unless the legend shows them as icons. */
+/** Reads marks one by one where the page's text has missed or garbled them. */
 export async function readUnreadMarks(
   days: MarkedDay[],
   legend: LegendEntry[],
   page: Page,
   textHeight: number,
 ): Promise<void> {
-  const icons = legend.flatMap(({ figure }) =>
-    figure && (figure.hasInk || !figure.isFilled) ? [figure] : [],
-  );
-  const isUnread = ({ figure, text, confidence, isOnLabel }: Mark): boolean => {
-    if (!figure || isOnLabel || (figure.isFilled && !figure.hasInk) || (text && confidence >= WELL_READ))
-      return false;
-    const isOneLine = heightOf(figure) < 2.5 * textHeight;
-    const isIcon = icons.some(
-      (icon) =>
-        difference(icon.colour, figure.colour) < SAME_ICON.difference &&
-        likeness(icon, figure) > SAME_ICON.likeness,
-    );
-    return isOneLine && !isIcon && widthOf(figure) > 0.25 * textHeight;
+  const marks = days
+    .flatMap(({ marks }) => marks)
+    .filter((mark) => !mark.isOnLabel && heightOf(mark) < 2.5 * textHeight);
+  const read = async (unread: Mark[], alphabet?: string): Promise<void> => {
+    if (unread.length === 0) return;
+    const boxes = unread.map((mark) => (mark.figure?.isFilled ? mark : grown(mark, 0.2 * textHeight)));
+    for (const [i, words] of (await page.readBoxes(boxes, alphabet)).entries()) {
+      const mark = unread[i]!;
+      const confidence = Math.min(...words.map(({ confidence }) => confidence));
+      const isBetter = confidence >= (mark.text && !alphabet ? mark.confidence : LEGIBLE);
+      if (words.length > 0 && isBetter)
+        Object.assign(mark, { text: words.map(({ text }) => text).join(' '), confidence });
+    }
   };
-  const unread = days.flatMap(({ marks }) => marks).filter(isUnread);
-  if (unread.length === 0) return;
-  const readings = await page.readBoxes(
-    unread.map((mark) => (mark.figure?.isFilled ? mark : grown(mark, 0.2 * textHeight))),
-  );
-  for (const [i, mark] of unread.entries()) {
-    const words = readings[i] ?? [];
-    const confidence = Math.min(...words.map(({ confidence }) => confidence));
-    if (words.length === 0 || confidence < (mark.text ? mark.confidence : LEGIBLE)) continue;
-    Object.assign(mark, { text: words.map(({ text }) => text).join(' '), confidence });
+  await read(marks.filter((mark) => isUnread(mark, legend) && widthOf(mark) > 0.25 * textHeight));
+
+  const codes = marks.filter(({ text, confidence }) => confidence < 1 && text && text.length <= LONGEST_CODE);
+  // OCR cannot tell a lone "c" from a "C".
+  for (const code of codes) if (code.text.length === 1) code.text = code.text.toUpperCase();
+  const colours = clusters(codes, (a, b) => difference(a.colour, b.colour) < 2 * SAME_INK);
+  for (const alphabet of ALPHABETS) {
+    const fits = ({ text }: Mark): boolean => [...text].every((character) => alphabet.includes(character));
+    const misfits = colours
+      .filter((alike) => shareOf(alike, fits) > SHARE_OF_ALPHABET)
+      .flatMap((alike) => alike.filter((mark) => !fits(mark)));
+    await read(misfits, alphabet);
   }
+}
+
+/** There is something on it or to it, and the legend does not show that as an icon. */
+function isUnread({ figure, text, confidence }: Mark, legend: LegendEntry[]): boolean {
+  if (!figure || (figure.isFilled && !figure.hasInk) || (text && confidence >= WELL_READ)) return false;
+  return !legend.some(
+    ({ figure: icon }) =>
+      icon &&
+      (icon.hasInk || !icon.isFilled) &&
+      difference(icon.colour, figure.colour) < SAME_ICON.difference &&
+      likeness(icon, figure) > SAME_ICON.likeness,
+  );
 }

@@ -22,7 +22,8 @@ const SINGLE_KINDS: Kind[] = ['residual', 'organic', 'paper', 'packaging', 'glas
 /** Services and places that take waste, where no bin is emptied. */
 const NO_BIN = /inert|bauschutt|anliefer|annahme|abgabe|sammelstelle|platz|hacksel(?:dienst|aktion|service)/;
 const INCLUDED = /\(\s*(?:inkl|incl|mit|ohne|kein|auch|z\. ?B)[^)]*\)?|\b(?:inkl|incl|ohne|keine?)\b.*/gi;
-const WORD = /\p{Lu}\.\p{Ll}+|\p{Lu}{2,}(?!\p{Ll})|\p{L}\p{Ll}*(?:-\p{Ll}+)?/gu;
+const WORD = /\p{Lu}\.\p{L}+|\p{L}+(?:-\p{Ll}+)?/gu;
+const SYLLABLE = /\p{Lu}{2,}(?!\p{Ll})|\p{L}\p{Ll}*/gu;
 
 const kinds = new Map<string, ReturnType<typeof meaningOf>>();
 
@@ -46,7 +47,7 @@ export function mentionsIn(printed: string): BinMention[] {
     const details = [sizeIn(own), rhythmIn(own)].flatMap((detail) => detail ?? []);
     const isService = kind !== 'hazardous' && NO_BIN.test(plain(text));
     const bin = isService
-      ? printedBin(text.replace(/ *[\d(].*/, ''), 'other')
+      ? printedBin(text.replace(/(?<=.) *[\d(].*/, ''), 'other')
       : printedBin(name, kind, details);
     return [{ bin, after: details.reduce((rest, detail) => rest.replace(detail, ' '), tail) }];
   });
@@ -59,15 +60,23 @@ export function printedBin(name: string, kind: Kind, details: string[] = []): Pr
   const key = [stem, ...details.map((detail) => /\d+/.exec(detail)?.[0] ?? plain(detail).slice(0, 4))].join(
     ' ',
   );
-  return { name: [name, ...details].join(' '), category: categoryOfKind(kind), key };
+  return {
+    name: [stem === kind ? name.replace(/(?<=.{5})abfuhr$/, '') : name, ...details].join(' '),
+    category: categoryOfKind(kind),
+    key,
+  };
 }
 
 function namesIn(text: string): { name: string; kind: Kind; start: number; end: number }[] {
-  const words = [...text.matchAll(WORD)].map(({ 0: word, index }) => ({
-    word,
-    start: index,
-    end: index + word.length,
-  }));
+  const words = [...text.matchAll(WORD)].flatMap(({ 0: whole, index }) => {
+    // OCR drops the space in "RestmüllBio".
+    const parts = [...whole.matchAll(SYLLABLE)].map((part) => ({ word: part[0], start: index + part.index }));
+    const isGlued = parts.some(({ word }) => meaningOfWord(word)?.byColour === false) && !whole.includes('-');
+    return (isGlued ? parts : [{ word: whole, start: index }]).map((part) => ({
+      ...part,
+      end: part.start + part.word.length,
+    }));
+  });
   return words.flatMap(({ word, start, end }, i) => {
     const [before, next] = [words[i - 1], words[i + 1]];
     const meaning = meaningOfWord(word);

@@ -29,7 +29,7 @@ const WEEKDAYS = [
   'sonntag sonntags sunday so son sun',
 ].map((names) => names.split(' '));
 
-/** Longer names are still known with one letter misread. */
+/** Longer names are still known with a letter or two misread. */
 const SHORTEST_GARBLED = 6;
 
 const HOLIDAY =
@@ -39,7 +39,12 @@ function indexIn(table: string[][], text: string): number {
   const letters = /^\W*([a-z]+)/.exec(plain(text))?.[1] ?? '';
   const exact = table.findIndex((names) => names.includes(letters));
   if (exact >= 0 || letters.length < SHORTEST_GARBLED) return exact;
-  return table.findIndex(([name = '']) => distance(name, letters) <= 1);
+  return table.findIndex(
+    ([name = '']) =>
+      distance(name, letters) <= (name.length < 8 ? 1 : 2) &&
+      Math.abs(name.length - letters.length) < 2 &&
+      name[0] === letters[0],
+  );
 }
 
 /** The month that the text starts with. January is 1. */

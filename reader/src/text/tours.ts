@@ -1,6 +1,7 @@
 import { DISTRICT_WORD } from '@waste/core/import/districts';
 import { fold } from '@waste/core/text/fold';
 import { range } from '../statistics.ts';
+import { monthNamed } from './calendar-words.ts';
 
 const CODE = /^(?:[A-Z]?\d{1,2}[a-z]?|\d{1,2}[A-Z]|[A-Z]|[IVX]{2,4}|Nord|S[üu]d|Ost|West|Mitte)$/;
 const MOST_IN_A_RANGE = 12;
@@ -20,7 +21,7 @@ export function toursIn(text: string): string[] | null {
 
 /** The districts that a text calls so: "Bezirk 1" and "Bezirk 2" in "Termine für Bezirk 1 und 2". */
 export function districtsIn(text: string): string[] {
-  const tokens = text.replace(/(\p{Ll}{2}\.?)(\d)/gu, '$1 $2').split(/[\s:()]+/);
+  const tokens = text.replace(/(\p{Ll}{2}\.?)(\d)/gu, '$1 $2').split(/[\s:()]+|[/|–-](?=\p{L}{3})/u);
   return tokens.flatMap((token, i) => {
     if (!isDistrictWord(token) || /^nr/i.test(token)) return [];
     const end = tokens.findIndex((next, j) => j > i && (!toursIn(next) || /^[-–/|]$/.test(next)));
@@ -39,4 +40,4 @@ export const placesIn = (text: string): string[] =>
     .replace(/\d\)|[*():]/g, ' ')
     .split(/[,;/+&]| und | u\. /)
     .map((part) => part.replace(/\s+/g, ' ').replace(/^[ –-]+| +$/g, ''))
-    .filter((part) => PLACE.test(part) && !NO_PLACE.test(part) && !isDistrictWord(part));
+    .filter((part) => PLACE.test(part) && !NO_PLACE.test(part) && !isDistrictWord(part) && !monthNamed(part));
