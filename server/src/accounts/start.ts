@@ -5,7 +5,6 @@ import { feedRoutes } from '../feeds/routes.ts';
 import { serveFeeds } from '../feeds/serve.ts';
 import type { Api } from '../http/api.ts';
 import { repeatJob } from '../jobs/jobs.ts';
-import { logFault } from '../log.ts';
 import { createMailer } from '../mail/mailer.ts';
 import { unsubscribeRoutes } from '../mail/unsubscribe.ts';
 import { sendDueMails, type Mailing } from '../mail/worker.ts';
@@ -22,7 +21,7 @@ const MAIL_PAUSE_MS = 5_000;
 /** On every copy, unlike a queued job, so that all of them share the rush at 18:00. */
 async function keepMailing(mailing: Mailing, signal: AbortSignal): Promise<void> {
   while (!signal.aborted) {
-    await sendDueMails(mailing, signal).catch((error: unknown) => logFault('send-email-reminders', error));
+    await sendDueMails(mailing, signal);
     await setTimeout(MAIL_PAUSE_MS, null, { signal }).catch(() => {});
   }
 }
@@ -40,6 +39,10 @@ export async function startAccounts(
   serveFeeds(api, database);
   await api.register(async (forms: Api) => unsubscribeRoutes(forms, database, clock));
   await api.register(async (signedIn: Api) => {
+    signedIn.addHook(
+      'onRoute',
+      (route) => void (route.schema = { ...route.schema, security: [{ session: [] }] }),
+    );
     signedIn.addHook('onRequest', requireSession(database, clock));
     accountRoutes(signedIn, database);
     syncRoutes(signedIn, database, clock);

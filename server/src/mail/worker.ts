@@ -79,28 +79,34 @@ async function serve(
   return { ...unchanged(claim), sent, due_at: next?.at ?? null, deadline: next?.deadline ?? null };
 }
 
-/** Returns when nothing is due or the relay is away. Safe to run on several copies at once. */
-export async function sendDueMails(mailing: Mailing, signal?: AbortSignal): Promise<void> {
-  const { database, clock } = mailing;
-  const recordAlong = batched((outcomes: Outcome[]) => record(database, outcomes));
-  let isRelayAway = false;
-  const mayGoOn = (): boolean => !isRelayAway && !signal?.aborted;
-
+async function* dueClaims({ database, clock }: Mailing, mayGoOn: () => boolean): AsyncGenerator<Claim> {
   while (mayGoOn()) {
     const claimedAt = clock();
     const claims = await claimDue(database, CLAIMED_AT_ONCE, claimedAt);
     if (claims.length === 0) return;
-    async function lane(): Promise<void> {
-      while (mayGoOn() && clock() < claimedAt + START_WITHIN_MS) {
-        const claim = claims.shift();
-        if (!claim) return;
-        // The claim of an address that cannot be served runs out, and it is tried again then.
-        await serve(claim, mailing, () => (isRelayAway = true))
-          .then(recordAlong)
-          .catch((error: unknown) => logFault('reminder', error));
-      }
-    }
-    await Promise.all(Array.from({ length: LANES }, lane));
+    while (claims.length > 0 && mayGoOn() && clock() < claimedAt + START_WITHIN_MS) yield claims.shift()!;
     if (claims.length > 0) await release(database, claims.map(unchanged));
   }
+}
+
+/** Returns when nothing is due or the relay is away. Safe to run on several copies at once. */
+export async function sendDueMails(mailing: Mailing, signal?: AbortSignal): Promise<void> {
+  const recordAlong = batched((outcomes: Outcome[]) => record(mailing.database, outcomes));
+  let isRelayAway = false;
+  const claims = dueClaims(mailing, () => !isRelayAway && !signal?.aborted);
+
+  async function lane(): Promise<void> {
+    for await (const claim of claims) {
+      // The claim of an address that cannot be served runs out, and it is tried again then.
+      await serve(claim, mailing, () => (isRelayAway = true))
+        .then(recordAlong)
+        .catch((error: unknown) => logFault('reminder', error));
+    }
+  }
+  // Every lane ends first, also when claiming fails.
+  await Promise.all(
+    Array.from({ length: LANES }, () =>
+      lane().catch((error: unknown) => logFault('send-email-reminders', error)),
+    ),
+  );
 }

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout } from 'node:timers/promises';
 import { berlinInstant } from '@waste/core/days/berlin';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
@@ -7,19 +6,12 @@ import { createMailer } from '../../mail/mailer.ts';
 import { startRelay } from '../../mail/test/relay.ts';
 import { sendDueMails } from '../../mail/worker.ts';
 import { queuedPushSender } from '../../sync/push.ts';
+import { eventually } from '../../test/eventually.ts';
 import { startTestServer } from '../../test/test-server.ts';
 import { openSession } from '../sessions.ts';
 import { Device } from './device.ts';
 
 export const newEmail = () => `${randomUUID()}@example.org`;
-
-export async function until(isSo: () => unknown, timeoutMs = 45_000) {
-  const deadline = Date.now() + timeoutMs;
-  while (!(await isSo())) {
-    if (Date.now() > deadline) throw new Error(`Still not so: ${isSo}`);
-    await setTimeout(20);
-  }
-}
 
 /** As the database's superuser, who sees every row. */
 export const rowsOf = async <Row = Record<string, unknown>>(database: Database, query: string) =>
@@ -66,10 +58,8 @@ export async function startWorld(environment: NodeJS.ProcessEnv = {}) {
     /** Runs a worker beside the server's own, and waits for both. */
     async runMail() {
       await sendDueMails(mailing);
-      await until(
-        async () =>
-          (await rowsOf(database, `select from mail_reminders where claimed_until > ${now}`)).length === 0,
-      );
+      const claimed = `select from mail_reminders where claimed_until > ${now}`;
+      await eventually(async () => expect(await rowsOf(database, claimed)).toEqual([]));
     },
     async stop() {
       mailing.mailer.close();

@@ -33,8 +33,10 @@ export async function startRelay() {
         onRcptTo: ({ address }, _session, done) =>
           done(relay.refused.has(address) ? new Error(`No mailbox ${address}`) : undefined),
         async onData(stream, { envelope }, done) {
+          const raw = await buffer(stream).catch(done);
+          if (!raw) return;
           const to = envelope.rcptTo.map(({ address }) => address);
-          const { subject = '', text = '', headers } = await PostalMime.parse(await buffer(stream));
+          const { subject = '', text = '', headers } = await PostalMime.parse(raw);
           const mail = {
             to,
             subject,
