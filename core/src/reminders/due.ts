@@ -28,10 +28,10 @@ export function daysToRemind(address: Address, from: Day): CollectionDay[] {
 }
 
 /** An address's reminders at or after `from`, soonest first, whatever their channel. */
-export function remindersOf(address: Address, from: Instant): Reminder[] {
+export function remindersOf(address: Address, from: Instant, mostDays = Infinity): Reminder[] {
   const { time, morningTime } = reminderOf(address);
   const reminders: Reminder[] = [];
-  for (const { date, collections } of daysToRemind(address, berlinDay(from))) {
+  for (const { date, collections } of daysToRemind(address, berlinDay(from)).slice(0, mostDays)) {
     reminders.push({
       kind: 'evening',
       at: berlinInstant(addDays(date, -1), time),

@@ -3,10 +3,12 @@ import { pathToDay } from '@waste/core/reminders/notification';
 import { snoozeOf } from '@waste/core/reminders/plan';
 import { announcements } from '@waste/core/reminders/shown';
 import { setDone } from '@waste/core/schedule/schedule-changes';
+import { reminderEmail } from '@waste/core/sync/state';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import { runInBackground } from '@/device/background';
 import { now } from '@/device/clock';
 import { dismissShown, onResponse, showNow, type Response } from '@/device/notifications';
@@ -22,6 +24,14 @@ import { updateReminders } from './update';
 
 /** The route of a tapped notification, which waits here until there is a navigator. */
 const useTapped = create<{ path: string | null }>(() => ({ path: null }));
+
+const inputsOf = ({ status, state }: ReturnType<typeof useStore.getState>): unknown[] => [
+  status,
+  state.household,
+  state.activeId,
+  state.language,
+  reminderEmail(state.sync),
+];
 
 async function updateOutputs(): Promise<void> {
   await Promise.all([updateReminders(), updateWidget().catch(console.warn)]);
@@ -64,11 +74,8 @@ export function startReminders(): void {
   runInBackground(refreshAndAnnounce);
   onResponse(respond);
   AppState.addEventListener('change', (state) => state === 'active' && void updateOutputs());
-  useStore.subscribe(({ status, state }, before) => {
-    const changed = (['household', 'activeId', 'language', 'sync'] as const).some(
-      (key) => state[key] !== before.state[key],
-    );
-    if (changed || status !== before.status) void updateOutputs();
+  useStore.subscribe((store, before) => {
+    if (!shallow(inputsOf(store), inputsOf(before))) void updateOutputs();
   });
 }
 
@@ -78,6 +85,8 @@ export function useOpenTappedNotification(): void {
   useEffect(() => {
     if (!path) return;
     useTapped.setState({ path: null });
-    router.dismissTo(path);
+    // `dismissTo` would stay on whichever tab is open.
+    if (router.canDismiss()) router.dismissAll();
+    router.navigate(path);
   }, [path]);
 }

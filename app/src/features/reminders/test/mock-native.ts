@@ -1,8 +1,12 @@
 // Jest set-up: puts the stand-ins in place of the native modules behind reminders and widgets.
 jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
+  ...jest.requireActual('../../../../../node_modules/expo-notifications/src/Notifications.types'),
+  ...jest.requireActual(
+    '../../../../../node_modules/expo-notifications/src/NotificationChannelManager.types',
+  ),
   ...require('./phone').notificationFunctions,
 }));
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-task-manager', () => ({
   defineTask: (name, task) => require('./phone').tasks.set(name, task),
 }));
@@ -19,5 +23,9 @@ jest.mock('expo-intent-launcher', () => ({
 }));
 jest.mock('expo-widgets', () => ({ createWidget: require('../../widget/test/home-screen').createWidget }));
 
+if (require('react-native').Platform.OS === 'android') {
+  // Android 14, which hibernates unused apps.
+  jest.spyOn(require('react-native').Platform, 'Version', 'get').mockReturnValue(34);
+}
 require('react-native').NativeModules.AndroidWidget =
   require('../../widget/test/home-screen').androidWidgetModule;

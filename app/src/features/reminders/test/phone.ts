@@ -1,6 +1,6 @@
 // The system's side of notifications and background tasks, as the libraries' Swift and Kotlin sources show it.
 import type * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 type Request = Notifications.NotificationRequestInput & { identifier: string };
 type Task = (event: { data?: unknown }) => Promise<unknown>;
@@ -80,6 +80,12 @@ export const notificationFunctions = {
 export const registerBackgroundTask = async (name: string) => void (registered.background = name);
 export const runBackgroundTask = () => tasks.get(registered.background)!({});
 
+export function comeBackToApp() {
+  for (const [event, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
+    if (event === 'change') listener('active');
+  }
+}
+
 /** Soonest first. */
 export const pendingNotifications = () =>
   [...phone.pending.values()]
@@ -97,7 +103,7 @@ export function ringDue() {
 }
 
 /** Taps a shown notification, or the button with this title on it. */
-export async function press(id: string, button?: string) {
+export async function pressNotification(id: string, button?: string) {
   const request = phone.shown.get(id)!;
   const { data, ...content } = request.content;
   const action =

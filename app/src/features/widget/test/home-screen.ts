@@ -1,5 +1,5 @@
 // The system's side of the widgets. Both libraries' real components are drawn; only the last step is missing.
-import { Platform } from 'react-native';
+import { AppRegistry, Platform } from 'react-native';
 
 export const ios = { layout: '', timeline: [] as { date: Date; props: object }[] };
 export const android = {
@@ -16,6 +16,15 @@ export const androidWidgetModule = {
   getWidgetInfo: async (widgetName: string) => [{ widgetName, widgetId: 1, ...android.size }],
   drawWidgetById: (drawn) => void (android.drawn = drawn),
 };
+
+const headlessTasks = jest.spyOn(AppRegistry, 'registerHeadlessTask');
+
+/** Android's half-hourly request for a picture. iOS asks the app for nothing. */
+export async function letSystemRedraw() {
+  const widget = { widgetName: 'NextCollection', widgetId: 1, ...android.size };
+  for (const [, provideTask] of headlessTasks.mock.calls)
+    await provideTask()({ widgetAction: 'WIDGET_UPDATE', ...widget });
+}
 
 /** Runs the layout as the extension does: from its text, with nothing in scope but @expo/ui and JSX. */
 export function drawIosWidget(props: object, widgetFamily = 'systemSmall', colorScheme = 'light') {
