@@ -13,7 +13,8 @@ export function districtsOfPages(pages: { titles: string[]; sightings: Sighting[
   const monthsOf = pages.map(
     ({ sightings }) => new Set(sightings.map(({ date, bin }) => `${date.slice(0, 7)} ${bin.key}`)),
   );
-  return pages.map(({ titles }, i) => {
+  return pages.map(({ titles, sightings }, i) => {
+    if (new Set(sightings.flatMap(({ districts }) => districts ?? [])).size > 1) return [];
     const named = titles.map(districtsIn).find(({ length }) => length > 0);
     if (named) return named;
     // Pages that give the same bins other days in the same months are for different places.

@@ -16,7 +16,7 @@ export function findGrids(words: Word[], picture: Picture): MonthGrid[] {
   const textHeight = median(numbers.map(heightOf));
   let parts: GridParts = { numbers, weekdays: weekdayNamesOf(words), heads: monthHeadsOf(words), textHeight };
   const grids: MonthGrid[] = [];
-  for (const find of [stripsOf, blocksOf]) {
+  for (const find of [blocksOf, stripsOf]) {
     for (const isTransposed of [false, true]) {
       const seen = find(isTransposed ? transposedParts(parts) : parts, { picture, isTransposed });
       const found = isTransposed ? seen.map(transposedGrid) : seen;

@@ -1,5 +1,5 @@
 import { onOneLine, overlapX } from '../geometry.ts';
-import { centreX, centreY, heightOf, type Box } from '../page/box.ts';
+import { boxAround, centreX, centreY, heightOf, type Box } from '../page/box.ts';
 import type { Word } from '../page/page.ts';
 import { leastBy, median } from '../statistics.ts';
 import { mentionsIn, type BinMention } from '../text/bins.ts';
@@ -9,12 +9,18 @@ import { districtsIn, placesIn, toursIn } from '../text/tours.ts';
 
 export interface Label extends Phrase {
   mentions: BinMention[];
+  /** It starts a district's part of the page, or the part for everyone. */
+  isDistrictHeading?: boolean;
 }
 
 /** The texts of a page and the dates between them. */
 export interface Sheet {
   labels: Label[];
   dates: Box[];
+  /** The lines of labels without a date between them, from the bottom up. */
+  headLines: Label[][];
+  /** All lines of labels and dates, from the bottom up. */
+  lines: (Box & { labels: Label[]; hasDates: boolean })[];
   textHeight: number;
 }
 
@@ -32,14 +38,32 @@ export interface Context {
 
 /** In text heights. */
 const FARTHEST_HEADING = 7;
+const FARTHEST_FROM_COLUMN = 5;
 const MOST_WORDS_OF_A_HEADING = 8;
+const FOR_EVERYONE = /\b(?:f[uü]r alle|allen? \w*(?:bezirk|tour|ortsteil|gebiet)|gesamte)/i;
 
 export function sheetOf(words: Word[], dates: Box[]): Sheet {
   const telling = words.filter(
-    ({ text }) => /[\p{L}\d)]/u.test(text) && (text.length > 11 || weekdayNamed(text) === null),
+    ({ text }) => /[\p{L}\d]|^\)./u.test(text) && (text.length > 11 || weekdayNamed(text) === null),
   );
-  const labels = phrasesOf(telling).map((phrase) => ({ ...phrase, mentions: mentionsIn(phrase.text) }));
-  return { labels, dates, textHeight: median(dates.map(heightOf)) };
+  const labels = phrasesOf(telling).map((phrase) => ({
+    ...phrase,
+    mentions: mentionsIn(phrase.text),
+    isDistrictHeading:
+      phrase.words.length <= MOST_WORDS_OF_A_HEADING &&
+      (FOR_EVERYONE.test(phrase.text) || districtsIn(phrase.text).length > 0) &&
+      !dates.some((date) => onOneLine(date, phrase)),
+  }));
+  const headLines = linesOf(
+    labels.filter((label) => !dates.some((date) => onOneLine(date, label))),
+  ).reverse();
+  const lines = linesOf<Box | Label>([...labels, ...dates])
+    .map((line) => {
+      const own = line.filter((box) => 'mentions' in box);
+      return { ...boxAround(line), labels: own, hasDates: own.length < line.length };
+    })
+    .reverse();
+  return { labels, dates, headLines, lines, textHeight: median(dates.map(heightOf)) };
 }
 
 const namesBin = ({ mentions }: Label): boolean => mentions.length > 0;
@@ -50,11 +74,13 @@ const hasDates = (line: Box, { dates }: Sheet): boolean => dates.some((date) => 
 const labelsBefore = (box: Box, { labels }: Sheet): Label[] =>
   labels.filter((label) => onOneLine(label, box) && label.left < box.left).sort((a, b) => b.left - a.left);
 
-/** The texts over a date's column, the nearest first. */
-const labelsOver = (date: Box, sheet: Sheet): Label[] =>
-  sheet.labels
-    .filter((label) => centreY(label) < date.top && overlapX(label, date) > 0 && !hasDates(label, sheet))
-    .reverse();
+/** The texts over a date's column, the nearest first: of each line without dates, the one closest to it. */
+function labelsOver(date: Box, { headLines, textHeight }: Sheet): Label[] {
+  return headLines
+    .filter(([first]) => centreY(first!) < date.top)
+    .map((line) => leastBy(line, (label) => -overlapX(label, date))!)
+    .filter((label) => overlapX(label, date) > -FARTHEST_FROM_COLUMN * textHeight);
+}
 
 export function contextOf(date: Box, sheet: Sheet): Context | null {
   const row = rowLabelsOf(date, sheet);
@@ -73,7 +99,9 @@ export function contextOf(date: Box, sheet: Sheet): Context | null {
     (other) => !namesBin(other) && (other.left > label.left || !onOneLine(other, label)),
   );
   const head = column.slice(0, 1).filter((other) => !namesBin(other));
-  const after = label.mentions.at(-1)!.after;
+  // The first row of a bin may name its own village after it.
+  const isOtherRow = !row.includes(label) && hasDates(label, sheet) && before.length > 0;
+  const after = isOtherRow ? '' : label.mentions.at(-1)!.after;
   const coded = [...before, ...head].flatMap(({ text }) =>
     /^\d{1,2}\.$/.test(text) ? [] : (toursIn(text) ?? districtsIn(text)),
   );
@@ -105,25 +133,21 @@ function rowLabelsOf(date: Box, sheet: Sheet): Label[] {
 }
 
 /** Walks up the page, through the lines of dates, to the nearest line that names a bin. */
-function headingOf(date: Box, sheet: Sheet): Label | undefined {
-  const { labels, dates, textHeight } = sheet;
+function headingOf(date: Box, { lines, textHeight }: Sheet): Label | undefined {
   let top = date.top;
-  for (const line of linesOf<Box>([...labels, ...dates].filter((box) => centreY(box) < date.top)).reverse()) {
-    if (top - line[0]!.bottom > FARTHEST_HEADING * textHeight) return undefined;
-    const isRow = line.some((box) => dates.includes(box));
+  for (const { labels, hasDates: isRow, ...line } of lines.filter((line) => centreY(line) < date.top)) {
+    if (top - line.bottom > FARTHEST_HEADING * textHeight) return undefined;
     const headings = labels.filter(
-      (label) =>
-        line.includes(label) &&
-        (isRow ? namesBin(label) : isHeading(label) || (label.text.endsWith(':') && namesBin(label))),
+      (label) => isHeading(label) || (namesBin(label) && (isRow || label.text.endsWith(':'))),
     );
-    const reachable = headings.filter((label) => label.left < date.right + (isRow ? 0 : 6 * textHeight));
+    const reachable = headings.filter((label) => !isRow || label.left < date.right);
     const heading = leastBy(reachable, (label) =>
       isRow
         ? -label.left
         : Math.max(0, -overlapX(label, date)) + Math.abs(centreX(label) - centreX(date)) / 100,
     );
     if (heading) return heading;
-    if (isRow) top = line[0]!.top;
+    if (isRow) top = line.top;
   }
   return undefined;
 }
@@ -145,11 +169,12 @@ function isOtherItem(row: Label[], label: Label, sheet: Sheet): boolean {
 }
 
 /** The district under whose heading a date stands. */
-function districtHeading(date: Box, { labels }: Sheet): string[] {
-  const headings = labels.filter(
-    ({ text, words, top }) =>
-      top < date.top && words.length <= MOST_WORDS_OF_A_HEADING && districtsIn(text).length > 0,
-  );
+export function districtHeading(date: Box, { labels }: Sheet): string[] {
+  const headings = labels.filter(({ top, isDistrictHeading }) => isDistrictHeading && top < date.top);
   const lowest = headings.filter((heading) => onOneLine(heading, headings.at(-1)!));
+  // Districts side by side head columns, and their table ends at the next bin's heading.
+  const isPast = (label: Label): boolean =>
+    isHeading(label) && label.top > lowest[0]!.bottom && label.top < date.bottom;
+  if (lowest.length > 2 && labels.some(isPast)) return [];
   return districtsIn(leastBy(lowest, (heading) => -overlapX(heading, date))?.text ?? '');
 }

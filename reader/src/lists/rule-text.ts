@@ -82,7 +82,9 @@ function withExceptions(days: Day[], text: string, year: number): Day[] {
   let previousEnd = 0;
   for (const date of datesIn(text, true)) {
     const day = dayOf(date, year);
-    const isReplacement = REPLACEMENT.test(text.slice(previousEnd, date.start));
+    const isReplacement =
+      REPLACEMENT.test(text.slice(previousEnd, date.start)) ||
+      /^\W*(?:an)?statt\b/.test(text.slice(date.end));
     if (day && isReplacement) kept.add(day);
     else if (day) kept.delete(day);
     previousEnd = date.end;

@@ -7,7 +7,7 @@ import type { Word } from '../page/page.ts';
 import { mentionsIn } from '../text/bins.ts';
 import { linesOf, phraseOf, phrasesOf, type Phrase } from '../text/phrases.ts';
 import { districtsIn } from '../text/tours.ts';
-import { contextOf, sheetOf, type Context } from './labels.ts';
+import { contextOf, districtHeading, sheetOf, type Context } from './labels.ts';
 import { districtsOfContexts } from './list-sightings.ts';
 import { daysOfRule, namesWeekday, shiftsIn } from './rule-text.ts';
 
@@ -16,11 +16,23 @@ const COLLECTED_BY_RULE: Category[] = ['residual', 'organic', 'paper', 'packagin
 const OPENING_HOURS =
   /ffnungszeit|ge[oö]ffnet|geschlossen|sprechzeit|\d ?(?:Uhr|h)? ?(?:bis|[-–]) ?\d[\d.:]* ?(?:Uhr|h\b)|\d[:h]\d\d ?(?:bis|[-–])/i;
 
+const SHIFTS = /verschieb|verschob|verleg|statt\b|feiertag|ersatz|änderung|→|->/i;
+const COLLECTING = /abfuhr|abhol|abgeholt|abgefahren|leerung|leert|sammlung|gesammelt/i;
+/** Without a word for collecting, a sentence with a verb like these is about something else. */
+const OTHER_BUSINESS = /\b(?:Sie|du|wir|ist|sind|gibt|kann|k[oö]nnen|werden|wird|erh[aä]lt\w*)\b/;
+
+const isAboutCollection = (text: string): boolean => COLLECTING.test(text) || !OTHER_BUSINESS.test(text);
+
 /** The dates that printed rules stand for, and the words that went into them. */
 export function ruleSightings(words: Word[], year: number): { sightings: Sighting[]; used: Set<Word> } {
   const phrases = phrasesOf(words);
   const rules = phrases
-    .filter((phrase) => namesWeekday(phrase.text) && !OPENING_HOURS.test(withNextOnLine(phrase, phrases)))
+    .filter(
+      (phrase) =>
+        namesWeekday(phrase.text) &&
+        isAboutCollection(phrase.text) &&
+        !OPENING_HOURS.test(withNextOnLine(phrase, phrases)),
+    )
     .map((phrase) => ({ ...withContinuation(phrase, phrases), ...boxOf(phrase) }));
   const ruleWords = new Set(rules.flatMap(({ words }) => words));
   const sheet = sheetOf(
@@ -28,21 +40,23 @@ export function ruleSightings(words: Word[], year: number): { sightings: Sightin
     rules,
   );
   const read = rules.flatMap((rule) => {
-    const around = contextOf(rule, sheet);
     const mentions = mentionsIn(rule.text);
     const own: Context = {
       label: { ...rule, mentions },
       isNear: true,
       places: [],
-      districts: around?.districts ?? [],
+      districts: districtHeading(rule, sheet),
     };
-    const context = mentions.length > 0 ? own : around;
+    const context = mentions.length > 0 ? own : contextOf(rule, sheet);
     const days = context?.isNear ? daysOfRule(rule.text, context.label.text, year) : [];
     return context && days.length > 0 ? [{ rule, context, days }] : [];
   });
   const used = new Set(read.flatMap(({ rule }) => rule.words));
-  const lines = read.length > 0 ? linesOf(words.filter((word) => !used.has(word))) : [];
-  const shiftLines = lines.map(phraseOf).filter(({ text }) => shiftsIn(text, year).length > 0);
+  const lines = read.length > 0 ? linesOf(words.filter((word) => !used.has(word))).map(phraseOf) : [];
+  const firstShift = lines.findIndex(({ text }) => SHIFTS.test(text));
+  const shiftLines = lines.filter(
+    ({ text }, i) => firstShift >= 0 && i >= firstShift && shiftsIn(text, year).length > 0,
+  );
   const shifts = new Map(shiftLines.flatMap(({ text }) => shiftsIn(text, year)));
   const districts = districtsOfContexts(
     read.map(({ context }) => context),

@@ -31,7 +31,7 @@ const DATE = new RegExp(
     // Earlier days of the same month: "5., 19. Januar" and "05./19.01."
     `(?<earlier>(?:\\d\\d?\\. ?(?:[,/+&]|und|u\\.) ?)*)(?<day>\\d\\d?)(?:` +
     `\\.? ?(?<name>${MONTH})\\.?(?: ?(?<namedYear>20\\d\\d))?|` +
-    `(?:\\.|\\. (?=\\d\\d?\\.)|[,/](?=\\d\\d[./]))(?<month>\\d\\d?)(?!\\d)${NO_TIME}(?<dot>[./](?: ?(?<year>20\\d\\d)|(?<shortYear>\\d\\d)(?![\\d.:]\\d))?)?` +
+    `(?:\\.|\\. (?=\\d\\d?\\. ?20\\d\\d)|[,/](?=\\d\\d[./]))(?<month>\\d\\d?)(?!\\d)${NO_TIME}(?<dot>[./](?: ?(?<year>20\\d\\d)|(?<shortYear>\\d\\d)(?![\\d.:]\\d))?)?` +
     `))(?: ?\\(?(?<weekdayAfter>(?<=\\()${WEEKDAY})\\.?\\))?`,
   'giu',
 );
