@@ -64,32 +64,24 @@ export async function readPage(page: Page, known: PageHints): Promise<PageFindin
 
   const hasMarks = cells.length + rows.length > 0;
   const legend = hasMarks || known.followsMarks ? legendOf(outsideOf(rows, outside), picture, cells) : [];
-  const daysOf = async (
-    own: DatedCell[],
-    strips: (days: MarkedDay[]) => MarkedDay[][],
-  ): Promise<MarkedDay[]> => {
-    const textHeight =
-      median(own.flatMap(({ labels }) => labels.slice(0, 1)).map(heightOf)) || median(words.map(heightOf));
+  const textHeight =
+    median([...cells, ...rows].flatMap(({ labels }) => labels.slice(0, 1)).map(heightOf)) ||
+    median(words.map(heightOf));
+  const daysOf = (own: DatedCell[], stripOf: (day: MarkedDay) => string): MarkedDay[] => {
     const days = markedDays(own, withoutWeekNumbers(words, own), picture, textHeight);
-    for (const strip of strips(days)) addHeads(strip, outsideOf(own, outside), textHeight);
-    await readUnreadMarks(days, legend, page, textHeight);
+    const around = outsideOf(own, outside);
+    for (const strip of Map.groupBy(days, stripOf).values()) addHeads(strip, around, textHeight);
     return days;
   };
-  const days = await daysOf(cells, (all) => [...Map.groupBy(all, ({ date }) => monthOf(date)).values()]);
+  const days = daysOf(cells, ({ date }) => monthOf(date));
   let listed = entries ?? [];
   for (const column of columns) {
-    const agenda = await daysOf(column.cells, (all) => [all]);
-    const meanings = meaningsOf(
-      agenda.flatMap(({ marks }) => marks.filter(({ isOnLabel, text }) => text || !isOnLabel)),
-      legend,
-    );
-    if (
-      shareOf(agenda, ({ marks }) => marks.some((mark) => meanings.get(mark)?.length)) < SHARE_OF_AGENDA_ROWS
-    )
-      continue;
+    const agenda = daysOf(column.cells, () => 'all');
+    if (!isAgenda(agenda, legend)) continue;
     days.push(...agenda);
     listed = listed.filter((entry) => !column.entries.includes(entry));
   }
+  await readUnreadMarks(days, legend, page, textHeight);
   return {
     width: picture.width,
     height: picture.height,
@@ -100,6 +92,15 @@ export async function readPage(page: Page, known: PageHints): Promise<PageFindin
     years,
     missing: entries ? missing : [...missing, 'year'],
   };
+}
+
+function isAgenda(days: MarkedDay[], legend: LegendEntry[]): boolean {
+  // A fill behind a date is more likely its list's colour than a mark.
+  const beside = days.flatMap(({ marks }) => marks.filter(({ isOnLabel, text }) => text || !isOnLabel));
+  const meanings = meaningsOf(beside, legend);
+  return (
+    shareOf(days, ({ marks }) => marks.some((mark) => meanings.get(mark)?.length)) >= SHARE_OF_AGENDA_ROWS
+  );
 }
 
 const titlesOf = (words: Word[]): string[] =>

@@ -37,3 +37,10 @@ export function clusters<T>(items: T[], areAlike: (first: T, item: T) => boolean
   }
   return groups;
 }
+
+/** The distinct values, without those that are far rarer than the commonest. */
+export function frequent<T>(values: T[]): T[] {
+  const groups = [...Map.groupBy(values, (value) => value)];
+  const most = Math.max(...groups.map(([, { length }]) => length));
+  return groups.filter(([, { length }]) => length > most / 5).map(([value]) => value);
+}

@@ -9,7 +9,7 @@ export function nameMark<R extends DocumentReading>(reading: R, markId: string, 
   const districts = named.flatMap(({ district }) => district ?? []);
   return {
     ...reading,
-    events: [...reading.events, ...named].sort(byDate),
+    events: [...reading.events.filter((event) => event.markId !== markId), ...named].sort(byDate),
     districts: [...new Set([...reading.districts, ...districts])],
     unknownMarks: reading.unknownMarks.filter(({ id }) => id !== markId),
   };

@@ -16,6 +16,8 @@ export interface ReadEvent extends CalendarEvent {
   district?: string;
   /** Where on the page it stands. */
   area?: PageArea;
+  /** The bin is only a guess from this unknown mark's colour. Naming the mark replaces it. */
+  markId?: string;
 }
 
 /** Everything found in a calendar file, before the resident has chosen anything. */

@@ -1,4 +1,4 @@
-import { commonest, shareOf } from '../statistics.ts';
+import { frequent, shareOf } from '../statistics.ts';
 import { binsIn } from '../text/bins.ts';
 import { monthNamed, plain } from '../text/calendar-words.ts';
 import { districtsIn } from '../text/tours.ts';
@@ -38,6 +38,9 @@ export function districtsOfPages(pages: { titles: string[]; sightings: Sighting[
     return name ? [name] : [];
   });
 }
+
+const FEWEST_DATES_OF_A_REGULAR_BIN = 12;
+const SHARE_OF_SAME_TOURS = 0.85;
 
 const isCode = (district: string): boolean => district.length <= 3;
 
@@ -79,13 +82,12 @@ export function withDistrictNames<T extends Sighting>(sightings: T[]): (T & { di
   const bins = [...Map.groupBy(sightings, ({ bin }) => bin.key).values()].map((ofBin) =>
     withLostDistricts(withoutStrays(ofBin)),
   );
-  const codesOf = (ofBin: { districts: string[] }[]): string =>
-    [...new Set(ofBin.flatMap(({ districts }) => districts.filter(isCode)))].sort().join();
   const regular = bins
-    .filter((ofBin) => ofBin.length >= 12)
-    .map(codesOf)
-    .filter(Boolean);
-  const arePerBin = regular.some((codes) => codes !== commonest(regular));
+    .map((ofBin) => new Set(frequent(ofBin.flatMap(({ districts }) => districts.filter(isCode)))))
+    .filter((codes, i) => codes.size > 0 && bins[i]!.length >= FEWEST_DATES_OF_A_REGULAR_BIN);
+  const arePerBin = regular.some(
+    (codes) => codes.intersection(regular[0]!).size < SHARE_OF_SAME_TOURS * codes.union(regular[0]!).size,
+  );
   return bins.flat().map((sighting) => ({
     ...sighting,
     districts: sighting.districts.map((district) =>

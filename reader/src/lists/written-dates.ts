@@ -58,6 +58,7 @@ const BEFORE_NO_COLLECTION =
   /\b(?:ab|seit|bis|vom|zum|stand|statt|anstatt|anstelle|für|zwischen|außer|nicht am|\d\. ?[-–])[: ]*(?:de[mn] )?$/i;
 const AFTER_NO_COLLECTION =
   /^ ?(?:bis\b|[-–] ?\d\d?\. ?(?:\d\d?\.|\p{L})|[-=]?>|→|entf[aä]llt|f[aä]llt aus|(?:wird )?(?:verlegt|verschoben) auf)/iu;
+const PAPERWORK = /geb[uü]hr|zahl|f[aä]llig|antrag|frist|geschlossen|ge[oö]ffnet/i;
 const FEWEST_WORDS_OF_A_SENTENCE = 5;
 
 /** The collection dates in a phrase, and its remaining words. */
@@ -68,7 +69,7 @@ export function entriesIn(phrase: Phrase): { entries: Entry[]; rest: Word[] } {
     wordsBetween(phrase, from, dates[i]?.start ?? text.length),
   );
   const isInSentence = rest.filter(({ text }) => /\p{L}{2}/u.test(text)).length >= FEWEST_WORDS_OF_A_SENTENCE;
-  const entries = dates
+  const entries = (isInSentence && PAPERWORK.test(text) ? [] : dates)
     .filter(
       ({ start, end }) =>
         !BEFORE_NO_COLLECTION.test(text.slice(0, start)) && !AFTER_NO_COLLECTION.test(text.slice(end)),

@@ -6,7 +6,7 @@ import type { Word } from '../page/page.ts';
 import type { Picture } from '../page/picture.ts';
 import { leastBy, sum } from '../statistics.ts';
 import { linesOf, phrasesOf } from '../text/phrases.ts';
-import { colourOf } from './colour.ts';
+import { colourOf, difference } from './colour.ts';
 import { drawnFigures, filledFigures, inkColour, type Figure } from './figures.ts';
 import type { Mark, MarkedDay } from './mark.ts';
 import { patchesOf, type Patch } from './patches.ts';
@@ -15,6 +15,7 @@ import { shadingOf, type PaintedCell } from './shading.ts';
 
 /** In text heights. It keeps a cell's rules and its neighbours' colours out. */
 const MARGIN = 0.1;
+const BLURRED_INK = 28;
 const WHITE = colourOf([255, 255, 255]);
 
 /** Symbols such as ● are looked at, not read. */
@@ -58,7 +59,18 @@ function marksOf(
     [...words, ...labels].some(
       (word) => sharedArea(word, patch) > 0.9 * areaOf(patch) && patch.area < 0.4 * areaOf(word),
     );
-  const fills = patches.filter((patch) => !shading.has(patch) && !isStroke(patch));
+  const coloured = patches.filter((patch) => !shading.has(patch) && !isStroke(patch));
+  // Blur turns small letters on a fill into a darker patch.
+  const isBlurredText = (patch: Patch): boolean =>
+    heightOf(patch) < textHeight &&
+    coloured.some(
+      (fill) =>
+        fill.area > 3 * patch.area &&
+        containsCentre(fill, patch) &&
+        fill.colour.lightness > patch.colour.lightness &&
+        difference(fill.colour, patch.colour) < BLURRED_INK,
+    );
+  const fills = coloured.filter((patch) => !isBlurredText(patch));
   const filled = filledFigures(samples, fills, textHeight);
   const explained = [...filled, ...words, ...labels].map((box) => grown(box, 1.5 * samples.step));
   const drawn = grounds.length > 0 ? drawnFigures(samples, grounds, explained, textHeight) : [];

@@ -1,6 +1,6 @@
 import type { Sighting } from '../dates/sighting.ts';
 import { boxOf } from '../geometry.ts';
-import { shareOf } from '../statistics.ts';
+import { frequent, shareOf } from '../statistics.ts';
 import { districtsIn, placesIn, toursIn } from '../text/tours.ts';
 import type { Mark, MarkedDay } from './mark.ts';
 import type { Meaning } from './meaning.ts';
@@ -24,7 +24,7 @@ export function sightingsOfDays(days: MarkedDay[], meanings: Map<Mark, Meaning[]
   const placed = days.flatMap((day) => placedIn(day, meanings).map((meaning) => ({ ...meaning, day })));
   // Loose codes count only where the calendar uses them throughout.
   const usesZones = shareOf(placed, ({ zones }) => zones.length) > 0.5;
-  const allTours = [...new Set(placed.flatMap(({ tours }) => tours ?? []))];
+  const allTours = frequent(placed.flatMap(({ tours }) => tours ?? []));
   return [...Map.groupBy(placed, ({ bin }) => bin.key).values()].flatMap((ofBin) => {
     const usesFollowing = shareOf(ofBin, ({ following }) => following.length) > 0.5;
     const places = recurringPlaces(ofBin);

@@ -11,6 +11,8 @@ export interface Figure extends Box {
   isFilled: boolean;
   /** A filled figure with letters or a drawing on it. */
   hasInk: boolean;
+  /** The lines of that ink, from top to bottom. */
+  lines: Box[];
   /** A tiny picture of where it differs from its own colour. */
   look: number[];
 }
@@ -68,8 +70,22 @@ export function filledFigures(samples: Samples, patches: Patch[], textHeight: nu
     const middle = samples.within(grown(icon, -0.2 * Math.min(widthOf(icon), heightOf(icon))));
     const inked = middle.filter((index) => samples.gap(index, icon.colour.rgb) > INK_CONTRAST);
     const hasInk = inked.length * samples.step ** 2 > 0.04 * textHeight ** 2;
-    return { ...icon, isFilled: true, hasInk, look: lookOf(samples, icon, icon.colour) };
+    const lines = hasInk ? inkLinesOf(samples, icon, textHeight) : [];
+    return { ...icon, isFilled: true, hasInk, lines, look: lookOf(samples, icon, icon.colour) };
   });
+}
+
+function inkLinesOf(samples: Samples, { colour, ...box }: Omit<Patch, 'area'>, textHeight: number): Box[] {
+  const inked = samples
+    .within(grown(box, -samples.step, 0))
+    .filter((index) => samples.gap(index, colour.rgb) > INK_CONTRAST);
+  const lines: Box[] = [];
+  for (const row of Map.groupBy(inked, (index) => Math.floor(index / samples.width)).values()) {
+    const [own, last] = [samples.boxOf(row), lines.at(-1)];
+    if (last && own.top - last.bottom < samples.step / 2) Object.assign(last, boxAround([last, own]));
+    else lines.push(own);
+  }
+  return lines.filter((line) => heightOf(line) > 0.3 * textHeight);
 }
 
 /** The colour of the strokes within a box, which are the samples farthest from the ground. */
@@ -116,7 +132,14 @@ export function drawnFigures(
     )
     .map(({ indices, ...box }) => {
       const colour = inkColour(samples, indices, grounds[0]!);
-      return { ...box, colour, isFilled: false, hasInk: false, look: lookOf(samples, box, colour) };
+      return {
+        ...box,
+        colour,
+        isFilled: false,
+        hasInk: false,
+        lines: [],
+        look: lookOf(samples, box, colour),
+      };
     });
 }
 

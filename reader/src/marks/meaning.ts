@@ -23,6 +23,7 @@ const CONFIDENCE = { word: 0.95, code: 0.9, head: 0.9, colour: 0.85, likeOthers:
 /** Differences in colour. Print makes a swatch and its marks differ by more than the eye notices. */
 const NEAREST_OTHER_COLOUR = 17;
 const CLEAR_LEAD = 3;
+const SURELY_READ = 0.8;
 const WEIGHT_OF_LOOK = 8;
 const CROSS = /^[xX×+]$/;
 
@@ -113,8 +114,9 @@ function byColour(mark: Mark, legend: LegendEntry[]): Meaning[] | null {
   const isIcon = figure && best.figure && likeness(figure, best.figure) > 0.6;
   if (!figure?.isFilled && isGrey(mark.colour) && !isIcon) return null;
   const tours = CROSS.test(text) ? [] : toursIn(text);
-  if (!figure && !tours) return null;
+  if (figure ? !figure.isFilled && best.doubt >= CLEAR_LEAD * 2 : !tours) return null;
   const rival = others.find(({ bins }) => bins[0]?.category !== best.bins[0]?.category);
+  const isFirm = figure?.isFilled || !figure || isIcon || mark.isOnLabel;
   const isClear = !rival || costOf(mark, rival) - costOf(mark, best) > CLEAR_LEAD;
   const isUnread = figure?.hasInk && !mark.isOnLabel && !best.figure?.hasInk && !tours?.length;
   return best.bins.map((bin) => ({
@@ -128,7 +130,7 @@ function byColour(mark: Mark, legend: LegendEntry[]): Meaning[] | null {
               best.figure?.hasInk || /\d/.test(tour) ? withoutInitial(tour, bin) || [] : tour,
             ),
           ],
-    confidence: isClear ? CONFIDENCE.colour : DOUBTFUL,
+    confidence: isClear && isFirm ? CONFIDENCE.colour : DOUBTFUL,
     rest: tours ? undefined : text,
   }));
 }
@@ -137,7 +139,8 @@ function byColour(mark: Mark, legend: LegendEntry[]): Meaning[] | null {
 const withoutInitial = (tour: string, { name }: PrintedBin): string =>
   tour[0] === name[0] && /^.\d*$/.test(tour) ? tour.slice(1) : tour;
 
-function byCustom({ text }: Mark, hasLegend: boolean): Meaning[] | null {
+function byCustom({ text, confidence }: Mark, hasLegend: boolean): Meaning[] | null {
+  if (confidence < SURELY_READ) return null;
   const codes = codesIn(text, (code) => (hasLegend && code.length < 2 ? undefined : customaryBins(code)));
   return codes && fromCodes(codes, /\p{L}{2}/u.test(text) ? CONFIDENCE.customaryCode : DOUBTFUL);
 }

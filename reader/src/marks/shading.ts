@@ -12,6 +12,7 @@ export interface PaintedCell extends DatedCell {
 
 /** Nothing is collected on Sundays, so what this share of them has is decoration. */
 const SHARE_OF_SUNDAYS = 0.2;
+const SHARE_WITHIN_MONTH = 0.6;
 const SHARE_OF_SATURDAYS = 0.75;
 
 const isPale = ({ lightness, chroma }: Colour): boolean => lightness > 70 && chroma < 30;
@@ -25,13 +26,16 @@ export function shadingOf(cells: PaintedCell[]): Set<Patch> {
   return new Set(
     months.flatMap((month) => {
       const ground = groundOf(month);
+      const ownSundays = month.filter((cell) => sundays.includes(cell));
       return month.flatMap((cell) =>
         cell.patches.filter((patch) => {
           if (isWhite(patch.colour) || (ground && difference(ground, patch.colour) < SAME_INK)) return true;
           const isOn = (days: PaintedCell[], share: number): boolean =>
             days.filter((day) => repeats(day, cell, patch)).length >= Math.max(2, share * days.length);
           return (
-            isOn(sundays, SHARE_OF_SUNDAYS) || (isPale(patch.colour) && isOn(saturdays, SHARE_OF_SATURDAYS))
+            isOn(sundays, SHARE_OF_SUNDAYS) ||
+            isOn(ownSundays, SHARE_WITHIN_MONTH) ||
+            (isPale(patch.colour) && isOn(saturdays, SHARE_OF_SATURDAYS))
           );
         }),
       );

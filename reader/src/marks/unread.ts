@@ -1,6 +1,7 @@
-import { grown, heightOf, widthOf } from '../page/box.ts';
+import { grown, heightOf, widthOf, type Box } from '../page/box.ts';
 import type { Page } from '../page/page.ts';
 import { clusters, shareOf } from '../statistics.ts';
+import { weekdayNamed } from '../text/calendar-words.ts';
 import { difference, SAME_INK } from './colour.ts';
 import { likeness } from './figures.ts';
 import type { LegendEntry } from './legend.ts';
@@ -10,6 +11,8 @@ const WELL_READ = 0.9;
 const LEGIBLE = 0.5;
 const SAME_ICON = { likeness: 0.85, difference: 12 };
 const LONGEST_CODE = 4;
+/** In text heights. */
+const ONE_LINE = 2.5;
 /** Where this share of the codes of one colour use one alphabet, the others do too. */
 const SHARE_OF_ALPHABET = 0.7;
 const ALPHABETS = ['0123456789/+,- ', 'ABCDEFGHIJKLMNOPQRSTUVWXYZ/+, '];
@@ -21,18 +24,19 @@ export async function readUnreadMarks(
   page: Page,
   textHeight: number,
 ): Promise<void> {
-  const marks = days
-    .flatMap(({ marks }) => marks)
-    .filter((mark) => !mark.isOnLabel && heightOf(mark) < 2.5 * textHeight);
+  const marks = days.flatMap(({ marks }) => marks).filter((mark) => !mark.isOnLabel);
   const read = async (unread: Mark[], alphabet?: string): Promise<void> => {
     if (unread.length === 0) return;
-    const boxes = unread.map((mark) => (mark.figure?.isFilled ? mark : grown(mark, 0.2 * textHeight)));
-    for (const [i, words] of (await page.readBoxes(boxes, alphabet)).entries()) {
-      const mark = unread[i]!;
+    const boxes = unread.map((mark) => linesToRead(mark, textHeight));
+    const readings = await page.readBoxes(boxes.flat(), alphabet);
+    for (const [i, mark] of unread.entries()) {
+      const words = readings
+        .splice(0, boxes[i]!.length)
+        .flat()
+        .filter(({ text, confidence }) => confidence >= LEGIBLE && weekdayNamed(text) === null);
       const confidence = Math.min(...words.map(({ confidence }) => confidence));
-      const isBetter = confidence >= (mark.text && !alphabet ? mark.confidence : LEGIBLE);
-      if (words.length > 0 && isBetter)
-        Object.assign(mark, { text: words.map(({ text }) => text).join(' '), confidence });
+      const isBetter = words.length > 0 && (alphabet || !mark.text || confidence >= mark.confidence);
+      if (isBetter) Object.assign(mark, { text: words.map(({ text }) => text).join(' '), confidence });
     }
   };
   await read(marks.filter((mark) => isUnread(mark, legend) && widthOf(mark) > 0.25 * textHeight));
@@ -48,6 +52,17 @@ export async function readUnreadMarks(
       .flatMap((alike) => alike.filter((mark) => !fits(mark)));
     await read(misfits, alphabet);
   }
+}
+
+function linesToRead(mark: Mark, textHeight: number): Box[] {
+  const { figure } = mark;
+  if (!figure?.isFilled) return heightOf(mark) < ONE_LINE * textHeight ? [grown(mark, 0.2 * textHeight)] : [];
+  if (figure.lines.length < 2 && heightOf(mark) < ONE_LINE * textHeight) return [mark];
+  return figure.lines.map((line) => ({
+    ...grown(line, 0.4 * heightOf(line)),
+    left: mark.left,
+    right: mark.right,
+  }));
 }
 
 /** There is something on it or to it, and the legend does not show that as an icon. */
