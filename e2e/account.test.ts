@@ -63,6 +63,23 @@ describeInBrowser('accounts', () => {
     expect(await second.getByText('Mine').count()).toBe(0);
   });
 
+  test('an edit made while the server is away is sent again by itself', async () => {
+    const address = home('Away');
+    const page = await product.signedInPage(newEmail(), [address]);
+    let refused = 0;
+    await page.route('**/api/sync', (route) => {
+      const hasEdit = route.request().postDataJSON().outbox.length > 0;
+      return hasEdit && ++refused <= 2 ? route.abort() : route.continue();
+    });
+    await page.goto('/');
+    await press(page, 'Mark as done');
+    const query = `select records -> 'done' as done from addresses where id = '${address.id}'`;
+    await eventually(async () =>
+      expect(await rowsOf(product.server.database, query)).toEqual([{ done: { '2027-01-12': true } }]),
+    );
+    expect(refused).toBe(3);
+  });
+
   test('a 401 asks for a sign-in and loses nothing', async () => {
     const email = newEmail();
     const page = await product.signedInPage(email, [home()]);

@@ -7,13 +7,13 @@ export const account = bilingual(
     signIn: 'Anmelden',
     emailQuestion: 'Wie lautet deine E-Mail-Adresse?',
     emailText:
-      'Wir schicken dir einen Code. Ein Passwort brauchst du nicht, und dein Konto entsteht dabei von selbst.',
+      'Wir schicken dir einen Code, ein Passwort brauchst du nicht. Bist du neu hier, entsteht so dein Konto.',
     email: 'E-Mail-Adresse',
     whatIsStored:
       'Mit einem Konto speichern wir deine E-Mail-Adresse, deine Adressen, Termine und Erinnerungen, und zwar nur dafür. Du kannst alles jederzeit löschen.',
     sendCode: 'Code senden',
     codeQuestion: 'Gib den Code ein',
-    codeText: 'Er ging an {{email}}, hat {{digits}} Ziffern und gilt {{minutes}} Minuten.',
+    codeText: 'Wir haben {{digits}} Ziffern an {{email}} geschickt. Sie gelten {{minutes}} Minuten.',
     code: 'Code',
     invalidCode: 'Der Code hat acht Ziffern.',
     wrongCode: 'Der Code ist falsch oder abgelaufen. Prüfe ihn oder fordere einen neuen an.',
@@ -82,13 +82,14 @@ export const account = bilingual(
     why: 'For e-mail reminders, the calendar feed and several devices',
     signIn: 'Sign in',
     emailQuestion: 'What is your e-mail address?',
-    emailText: 'We will send you a code. You need no password, and your account is made along the way.',
+    emailText:
+      'We will send you a code, so you need no password. If you are new here, this creates your account.',
     email: 'E-mail address',
     whatIsStored:
       'With an account we store your e-mail address, addresses, dates and reminders, and use them for nothing else. You can delete it all at any time.',
     sendCode: 'Send code',
     codeQuestion: 'Enter the code',
-    codeText: 'It went to {{email}}, has {{digits}} digits and works for {{minutes}} minutes.',
+    codeText: 'We sent {{digits}} digits to {{email}}. They work for {{minutes}} minutes.',
     code: 'Code',
     invalidCode: 'The code has eight digits.',
     wrongCode: 'The code is wrong or has expired. Check it, or ask for a new one.',
@@ -141,9 +142,9 @@ export const account = bilingual(
     },
     mailMissed: {
       title: 'An e-mail reminder did not reach you',
-      text: 'It was for "{{label}}" and could not be sent in time.',
+      text: 'It was for “{{label}}” and could not be sent in time.',
     },
-    scheduleChanged: { title: 'Dates for "{{label}}" have changed', show: 'Show' },
+    scheduleChanged: { title: 'Dates for “{{label}}” have changed', show: 'Show' },
     mails: {
       goTo: 'E-mails go to',
       signIn: 'Sign in to get e-mails',

@@ -71,11 +71,11 @@ export const feed = bilingual(
     help: {
       title: 'How to set it up',
       apple:
-        'Tap "Open in calendar" and confirm the subscription. On a Mac you can also use File › New Calendar Subscription. For the alarm, "Remove Alerts" must be off.',
+        'Tap “Open in calendar” and confirm the subscription. On a Mac you can also use File › New Calendar Subscription. For the alarm, “Remove Alerts” must be off.',
       google:
-        'Copy the link and open calendar.google.com on a computer. Choose the plus beside "Other calendars", then "From URL", and paste the link. Then turn the calendar on in the app on your phone.',
+        'Copy the link and open calendar.google.com on a computer. Choose the plus beside “Other calendars”, then “From URL”, and paste the link. Then turn the calendar on in the app on your phone.',
       outlook:
-        'Copy the link and open the calendar in Outlook on the web. Choose "Add calendar", then "Subscribe from web", and paste the link.',
+        'Copy the link and open the calendar in Outlook on the web. Choose “Add calendar”, then “Subscribe from web”, and paste the link.',
       note: 'Your calendar decides how often it looks. A change can take a day to show.',
     },
     secretNote: 'Anyone with the link sees your dates and the names of your addresses.',

@@ -8,6 +8,8 @@ import type { Api } from '../http/api.ts';
 
 const FILE_NAME = /^([0-9a-f]{64})\.ics$/;
 const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
+/** One piece of this size is quicker to fill than zlib's several. */
+const USUAL_FEED_BYTES = 48 * 1024;
 
 interface StoredFeed {
   etag: string;
@@ -49,7 +51,7 @@ export function serveFeeds(api: Api, database: Database): void {
       void reply.type('text/calendar; charset=utf-8');
       return ACCEPTS_GZIP.test(headers['accept-encoding'] ?? '')
         ? reply.header('content-encoding', 'gzip').send(feed.body)
-        : reply.send(gunzipSync(feed.body));
+        : reply.send(gunzipSync(feed.body, { chunkSize: USUAL_FEED_BYTES }));
     },
   );
 }

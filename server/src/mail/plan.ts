@@ -10,8 +10,8 @@ import { scheduleOf } from '@waste/core/schedule/schedule';
 const USEFUL_UNTIL = '12:00';
 const USEFUL_AT_LEAST_MS = 3 * HOUR_MS;
 const ENDED_IS_NEWS_DAYS = 30;
-/** Two for each day from yesterday to tomorrow, and the next one after those. */
-const REMINDERS_NEEDED = 7;
+/** Yesterday, today, tomorrow, and the next collection day after those. */
+const DAYS_NEEDED = 4;
 
 export interface DatesEnd {
   kind: 'datesEnding' | 'datesEnded';
@@ -81,7 +81,7 @@ export function planMail(address: Address, sentBefore: SentMarks, now: Instant):
   const isOpen = ({ usefulUntil, marks }: Occasion): boolean =>
     usefulUntil > now && marks.some((mark) => !sent[mark]);
   const yesterday = berlinInstant(addDays(berlinDay(now), -1), '00:00');
-  const reminders = remindersOf(address, yesterday).slice(0, REMINDERS_NEEDED);
+  const reminders = remindersOf(address, yesterday, DAYS_NEEDED);
   const open = [...reminders.map(reminderOccasion), ...endOccasions(address)]
     .filter(isOpen)
     .sort((a, b) => a.at - b.at);

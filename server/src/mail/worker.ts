@@ -54,7 +54,7 @@ async function record(database: Database, outcomes: Outcome[]): Promise<unknown>
 async function serve(
   claim: Claim,
   { clock, mailer, pushSender, origin }: Mailing,
-  onOutage: () => void,
+  onOutage: (error: unknown) => void,
 ): Promise<Outcome> {
   const now = clock();
   if (claim.deadline !== null && claim.deadline <= now) {
@@ -66,8 +66,8 @@ async function serve(
     try {
       await mailer.send(reminderMail(due, recipient, now));
     } catch (error) {
-      logFault('reminder mail', error);
-      if (!isRefusal(error)) onOutage();
+      if (isRefusal(error)) logFault('reminder mail', error);
+      else onOutage(error);
       // Behind the others in any case, so that a mail that always fails holds nobody up.
       return {
         ...unchanged(claim),
@@ -95,10 +95,15 @@ export async function sendDueMails(mailing: Mailing, signal?: AbortSignal): Prom
   let isRelayAway = false;
   const claims = dueClaims(mailing, () => !isRelayAway && !signal?.aborted);
 
+  function onOutage(error: unknown): void {
+    if (!isRelayAway) logFault('mail relay', error);
+    isRelayAway = true;
+  }
+
   async function lane(): Promise<void> {
     for await (const claim of claims) {
       // The claim of an address that cannot be served runs out, and it is tried again then.
-      await serve(claim, mailing, () => (isRelayAway = true))
+      await serve(claim, mailing, onOutage)
         .then(recordAlong)
         .catch((error: unknown) => logFault('reminder', error));
     }
