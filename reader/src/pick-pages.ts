@@ -3,13 +3,14 @@ import { monthNamed, weekdayNamed } from './text/calendar-words.ts';
 
 export const MOST_PAGES_READ = 10;
 /** A file this short is a calendar from end to end, with its legend anywhere. */
-const MOST_PAGES_OF_A_LEAFLET = 3;
+const MOST_PAGES_OF_A_LEAFLET = 2;
 /** A page with less text than this is a picture or a scan. */
 const SHORTEST_TEXT = 100;
 const FEWEST_SIGNS = 6;
 
 const RULE =
   /\b(?:jeden \p{L}+(?:tag|woch)|(?:mon|diens|donners|frei)tags|mittwochs|(?:un)?geraden? (?:Kalenderw|W|KW))/giu;
+const LEGEND = /legende|zeichenerkl|symbole/i;
 const CALENDAR_TITLE = /kalender|abfuhrplan|(?:abfuhr|abhol|leerungs|entsorgungs)termine/i;
 
 /** How much of a calendar a page's own text shows: months, weekdays, dates and rules. */
@@ -25,7 +26,7 @@ function signsIn(text: string): number {
     weekdays / 3 +
     datesIn(text).length +
     3 * (text.match(RULE)?.length ?? 0) +
-    (months > 0 && numbers >= 18 ? FEWEST_SIGNS : 0)
+    ((months > 0 && numbers >= 18) || LEGEND.test(text) ? FEWEST_SIGNS : 0)
   );
 }
 

@@ -2,7 +2,7 @@ import { monthOf } from '@waste/core/days/day';
 import { datedCells, type DatedCell } from './dates/grid-days.ts';
 import type { Sighting } from './dates/sighting.ts';
 import { printedYears, type YearHints } from './dates/years.ts';
-import { withLabelsApart } from './grids/day-labels.ts';
+import { withInitials, withLabelsApart } from './grids/day-labels.ts';
 import { findGrids } from './grids/find-grids.ts';
 import { withoutWeekNumbers } from './grids/week-numbers.ts';
 import { datedRows } from './lists/dated-rows.ts';
@@ -73,7 +73,7 @@ export async function readPage(page: Page, known: PageHints): Promise<PageFindin
     for (const strip of Map.groupBy(days, stripOf).values()) addHeads(strip, around, textHeight);
     return days;
   };
-  const days = daysOf(cells, ({ date }) => monthOf(date));
+  const days = daysOf(withInitials(cells, words), ({ date }) => monthOf(date));
   let listed = entries ?? [];
   for (const column of columns) {
     const agenda = daysOf(column.cells, () => 'all');

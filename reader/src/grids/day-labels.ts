@@ -1,10 +1,12 @@
+import { weekdayOf, type Day } from '@waste/core/days/day';
+import { BoxIndex } from '../page/box-index.ts';
 import { boxOf } from '../geometry.ts';
 import { heightOf } from '../page/box.ts';
 import type { Word } from '../page/page.ts';
-import { commonest, shareOf } from '../statistics.ts';
+import { commonest, leastBy, shareOf } from '../statistics.ts';
 import { weekdayNamed } from '../text/calendar-words.ts';
 import { partOf } from '../text/phrases.ts';
-import { LONGEST_MONTH, type DayNumber, type WeekdayName } from './grid.ts';
+import { LONGEST_MONTH, type DayCell, type DayNumber, type WeekdayName } from './grid.ts';
 
 const WEEKDAY = '(?:M[oOiI]|D[iIoO]|F[rR]|S[aAoO])(?:[a-z]+(?:tag|woch)|(?![a-z]))[.,]*';
 const GLUED = [
@@ -49,4 +51,19 @@ export function firstWeekdayOf(days: { day: number; weekday: number }[]): number
   const votes = days.map(({ day, weekday }) => (weekday - (day - 1) + 35) % 7);
   const winner = commonest(votes) ?? null;
   return votes.length >= FEWEST_WEEKDAYS && shareOf(votes, (vote) => vote === winner) > 0.5 ? winner : null;
+}
+
+const INITIALS = 'MDMDFSS';
+
+/** Makes labels of weekdays that are printed as one letter, which would otherwise pass for codes. */
+export function withInitials<T extends DayCell & { date: Day }>(cells: T[], words: Word[]): T[] {
+  const letters = new BoxIndex(words.filter(({ text }) => text.length === 1));
+  const initials = cells.map((cell) =>
+    leastBy(
+      letters.within(cell).filter(({ text }) => text === INITIALS[weekdayOf(cell.date)]),
+      ({ left }) => left,
+    ),
+  );
+  if (shareOf(initials, Boolean) < 0.5) return cells;
+  return cells.map((cell, i) => ({ ...cell, labels: [...cell.labels, initials[i] ?? []].flat() }));
 }

@@ -1,6 +1,6 @@
 import type { DatedCell } from '../dates/grid-days.ts';
 import { boxOf, onOneLine, overlapX } from '../geometry.ts';
-import { boxAround, centreY, heightOf } from '../page/box.ts';
+import { boxAround, centreY, containsCentre, heightOf } from '../page/box.ts';
 import { clusters, median, shareOf } from '../statistics.ts';
 import type { DatedEntry } from './list-sightings.ts';
 
@@ -44,6 +44,8 @@ export function datedRows(
         bottom: top + height,
       };
     });
-    return [{ entries: column, cells }];
+    const others = listed.filter((entry) => !column.includes(entry));
+    const isTable = shareOf(cells, (cell) => others.some((other) => containsCentre(cell, other))) > 0.3;
+    return isTable ? [] : [{ entries: column, cells }];
   });
 }

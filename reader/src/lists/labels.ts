@@ -91,7 +91,8 @@ export function contextOf(date: Box, sheet: Sheet): Context | null {
     labelsBefore(date, sheet).find(namesBin) ??
     column.slice(0, 1).find((head) => isHeading(head) && isOneOfSeveral(head)) ??
     row.find(namesBin) ??
-    headingOf(date, sheet);
+    headingOf(date, sheet) ??
+    column.slice(0, 1).find((head) => isHeading(head) && overlapX(head, date) > 0);
   const label = near ?? titleOf(sheet);
   if (!label || isOtherItem(row, label, sheet)) return null;
 

@@ -145,12 +145,13 @@ export function drawnFigures(
 
 /** The samples of each row or column that a line runs along. */
 function rulesOf({ width, height }: Samples, isInk: (index: number) => boolean): number[] {
-  const rows = range(0, height - 1).map((y) => range(y * width, (y + 1) * width - 1));
-  const columns = range(0, width - 1).map((x) => rows.map((row) => row[x]!));
-  const isRule = (line: number[], share: number): boolean =>
-    isInk(line[line.length >> 1]!) && shareOf(line, isInk) > share;
+  const along = (first: number, step: number, count: number, share: number): number[] => {
+    if (!isInk(first + step * (count >> 1))) return [];
+    const line = range(0, count - 1).map((i) => first + i * step);
+    return shareOf(line, isInk) > share ? line : [];
+  };
   return [
-    ...rows.filter((row) => isRule(row, 0.7)),
-    ...columns.filter((column) => isRule(column, 0.9)),
-  ].flat();
+    ...range(0, height - 1).flatMap((y) => along(y * width, 1, width, 0.7)),
+    ...range(0, width - 1).flatMap((x) => along(x, width, height, 0.9)),
+  ];
 }

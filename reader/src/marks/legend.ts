@@ -30,6 +30,8 @@ const DOUBT = { swatch: 0, swatchOfNoBin: 2, ground: 4, ink: 8 };
 const FARTHEST_SWATCH = 3;
 const SURROUNDINGS = { x: 9, y: 2.5 };
 
+const MOST_WORDS = 5;
+
 const CODE = '[A-ZÄÖÜ][A-ZÄÖÜa-z]?[A-Z]?\\d?|[a-z]';
 const STARTS_WITH_CODE = new RegExp(`^(${CODE})[:=]?$`);
 const BRACKETED_CODE = new RegExp(`\\((${CODE})\\)`);
@@ -48,7 +50,9 @@ interface Caption extends Phrase {
 /** Reads the legend from the words outside the days' cells. */
 export function legendOf(words: Word[], picture: Picture, cells: Box[]): LegendEntry[] {
   const phrases = phrasesOf(words.filter(isText)).filter(({ text }) => /\p{L}{3}/u.test(text));
-  const captions = phrases.flatMap((phrase) => captionOf(phrase, words, picture, cells) ?? []);
+  const captions = phrases
+    .filter(couldBeCaption)
+    .flatMap((phrase) => captionOf(phrase, words, picture, cells) ?? []);
   const ofBins = captions.filter(({ text }) => binsIn(text).length > 0);
   // A swatch between two captions belongs to the side on which the whole legend has them.
   const side = leastBy<Side>(
@@ -57,6 +61,12 @@ export function legendOf(words: Word[], picture: Picture, cells: Box[]): LegendE
   )!;
   return [...phrases.flatMap(equationsIn), ...captions.flatMap((caption) => entriesOf(caption, side))];
 }
+
+/** A sentence is no caption, unless it starts with its bin. */
+const couldBeCaption = ({ words }: Phrase): boolean =>
+  words.length <= MOST_WORDS ||
+  binsIn(phraseOf(words.slice(0, 3)).text).length > 0 ||
+  words[0]!.text.endsWith('!');
 
 const meaningOf = (label: string): Pick<LegendEntry, 'label' | 'bins' | 'districts'> => ({
   label,
@@ -77,13 +87,12 @@ function entriesOf({ text, words, code, swatches, ground, ink }: Caption, side: 
   const namesBin = meaning.bins.length > 0;
   const figure = swatches[side];
   const entry = { ...meaning, code: code ?? BRACKETED_CODE.exec(text)?.[1] };
-  // A sentence that mentions a bin somewhere is no caption.
-  if (namesBin && words.length > 5 && binsIn(phraseOf(words.slice(0, 3)).text).length === 0) return [];
+
   if (figure)
     return [
       { ...entry, figure, colour: figure.colour, doubt: namesBin ? DOUBT.swatch : DOUBT.swatchOfNoBin },
     ];
-  const isHeading = words.length <= 5 || entry.code;
+  const isHeading = words.length <= MOST_WORDS || entry.code;
   if (!namesBin || !isHeading) return [];
   if (ground) return [{ ...entry, colour: ground, doubt: DOUBT.ground }];
   if (!isGrey(ink)) return [{ ...entry, colour: ink, doubt: DOUBT.ink }];
@@ -116,7 +125,11 @@ function captionOf(phrase: Phrase, words: Word[], picture: Picture, cells: Box[]
   const texts = words.filter((word) => isText(word) && sharedArea(word, surroundings) > 0);
   const namesBin = binsIn(label.text).length > 0;
   const explained = [...texts, ...filled].map((box) => grown(box, 1.5 * samples.step));
-  const drawn = namesBin ? drawnFigures(samples, [ground.colour], explained, size).filter(isBounded) : [];
+  const hasSwatch = filled.some(
+    (figure) => onOneLine(figure, label) && Math.abs(label.left - figure.right) < FARTHEST_SWATCH * size,
+  );
+  const drawn =
+    namesBin && !hasSwatch ? drawnFigures(samples, [ground.colour], explained, size).filter(isBounded) : [];
   const figures = [...filled, ...drawn].filter(
     (figure) =>
       widthOf(figure) < 8 * size &&

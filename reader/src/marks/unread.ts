@@ -10,6 +10,7 @@ import type { Mark, MarkedDay } from './mark.ts';
 const WELL_READ = 0.9;
 const LEGIBLE = 0.5;
 const SAME_ICON = { likeness: 0.85, difference: 12 };
+const SHARE_WORTH_OCR = 0.2;
 const LONGEST_CODE = 4;
 /** In text heights. */
 const ONE_LINE = 2.5;
@@ -39,7 +40,11 @@ export async function readUnreadMarks(
       if (isBetter) Object.assign(mark, { text: words.map(({ text }) => text).join(' '), confidence });
     }
   };
-  await read(marks.filter((mark) => isUnread(mark, legend) && widthOf(mark) > 0.25 * textHeight));
+  const unread = marks.filter((mark) => isUnread(mark, legend) && widthOf(mark) > 0.25 * textHeight);
+  // On a page of real text, a few drawings are not worth the second that it takes to start OCR.
+  const isText = page.words.every(({ confidence }) => confidence === 1);
+  if (isText && unread.length < SHARE_WORTH_OCR * marks.length) return;
+  await read(unread);
 
   const codes = marks.filter(({ text, confidence }) => confidence < 1 && text && text.length <= LONGEST_CODE);
   // OCR cannot tell a lone "c" from a "C".
