@@ -1,5 +1,5 @@
 import { onOneLine, overlapX, overlapY, transposed } from '../geometry.ts';
-import { boxAround, centreX, centreY, containsCentre, heightOf, type Box } from '../page/box.ts';
+import { boxAround, centreX, centreY, heightOf, type Box } from '../page/box.ts';
 import { clusters, commonest, leastBy, median, range, sum } from '../statistics.ts';
 import { leadOf, turned, type View } from './dividers.ts';
 import { LONGEST_MONTH, type DayNumber, type GridParts, type MonthGrid } from './grid.ts';
@@ -26,16 +26,20 @@ const sizeOf = ({ weeks }: Block): number => sum(weeks.map((week) => week.length
 
 /** Months whose weeks run across the view, one below the other. */
 export function blocksOf(parts: GridParts, view: View): MonthGrid[] {
-  const grids: MonthGrid[] = [];
-  let free = parts.numbers;
-  for (const seed of parts.numbers.filter(({ day }) => day >= 10 && day <= 21)) {
-    const block = free.includes(seed) ? blockAround(seed, free) : undefined;
-    if (!block || sizeOf(block) < FEWEST_NUMBERS) continue;
-    const grid = gridOf(block, parts, view);
-    free = free.filter((number) => !grid.cells.some((cell) => containsCentre(cell, number)));
-    grids.push(grid);
-  }
-  return grids;
+  const blocks = parts.numbers
+    .filter(({ day }) => day >= 10 && day <= 21)
+    .flatMap((seed) => blockAround(seed, parts.numbers) ?? [])
+    .filter((block) => sizeOf(block) >= FEWEST_NUMBERS);
+  // Each month is found from many seeds, and in part from a week number too.
+  const used = new Set<DayNumber>();
+  return blocks
+    .sort((a, b) => sizeOf(b) - sizeOf(a))
+    .flatMap((block) => {
+      const numbers = block.weeks.flat();
+      if (numbers.some((number) => used.has(number))) return [];
+      for (const number of numbers) used.add(number);
+      return [gridOf(block, parts, view)];
+    });
 }
 
 function blockAround(seed: DayNumber, numbers: DayNumber[]): Block | undefined {

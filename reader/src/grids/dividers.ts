@@ -13,6 +13,7 @@ const MOST_SAMPLES_WITHOUT_EDGE = 2;
 /** Summed over red, green and blue. */
 const FAINTEST_EDGE = 30;
 const EDGE_WIDTH = 3;
+const FEWEST_EDGES = 4;
 
 function hasEdge({ picture, isTransposed }: View, x: number, y: number): boolean {
   const { data, width } = picture;
@@ -47,7 +48,12 @@ export function leadOf(view: View, labels: Box[], pitch: number): number | null 
     });
     return divider === null ? [] : [centreY(label) - divider];
   });
-  return leads.length > 0.4 * labels.length ? median(leads) : null;
+  const lead = median(leads);
+  // Without rules, the edges of a few coloured days still show it.
+  const agreeing = leads.filter((other) => Math.abs(other - lead) < 0.08 * pitch).length;
+  return leads.length > 0.4 * labels.length || agreeing >= Math.max(FEWEST_EDGES, 0.7 * leads.length)
+    ? lead
+    : null;
 }
 
 export const turned = (view: View): View => ({ ...view, isTransposed: !view.isTransposed });

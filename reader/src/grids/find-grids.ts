@@ -27,7 +27,11 @@ export function findGrids(words: Word[], picture: Picture): MonthGrid[] {
       };
       // Numbered lines with neither a month nor weekdays are some other list.
       const isCalendar = found.some(({ month, firstWeekday }) => month !== null || firstWeekday !== null);
-      if (isCalendar) grids.push(...found);
+      // The week numbers beside month blocks count up like days.
+      const isOverOthers = areas.some((area) =>
+        grids.some(({ cells }) => containsCentre(area, boxAround(cells))),
+      );
+      if (isCalendar && !isOverOthers) grids.push(...found);
     }
   }
   const placed = grids.map((grid) => ({ ...boxAround(grid.cells), grid }));

@@ -1,4 +1,4 @@
-import type { Sighting } from '../dates/sighting.ts';
+import { DOUBTFUL, type Sighting } from '../dates/sighting.ts';
 import { boxOf } from '../geometry.ts';
 import { frequent, shareOf } from '../statistics.ts';
 import { districtsIn, placesIn, toursIn } from '../text/tours.ts';
@@ -45,7 +45,9 @@ export function sightingsOfDays(days: MarkedDay[], meanings: Map<Mark, Meaning[]
       const tours = hasTours ? (read ?? []) : [];
       const districts = usesZones && zones.length > 0 ? inZones(zones, hasTours ? tours : allTours) : tours;
       const lacksZone = usesZones && hasTours && zones.length === 0;
+      const lacksTour = hasTours && tours.length === 0;
       const confidence = Math.min(
+        lacksTour ? DOUBTFUL : 1,
         meaning.confidence,
         day.confidence,
         hasTours && mark.confidence < SHAKY_TEXT ? mark.confidence * 0.8 : 1,

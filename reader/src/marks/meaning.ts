@@ -103,7 +103,7 @@ function costOf({ colour, figure }: Mark, entry: LegendEntry): number {
 
 const nearestEntries = (mark: Mark, legend: LegendEntry[]): LegendEntry[] =>
   legend
-    .filter((entry) => costOf(mark, entry) < NEAREST_OTHER_COLOUR)
+    .filter((entry) => costOf(mark, entry) < NEAREST_OTHER_COLOUR - (entry.figure ? 0 : entry.doubt))
     .sort((a, b) => costOf(mark, a) - costOf(mark, b));
 
 function byColour(mark: Mark, legend: LegendEntry[]): Meaning[] | null {

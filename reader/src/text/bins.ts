@@ -39,8 +39,13 @@ export function mentionsIn(printed: string): BinMention[] {
   const text = withUmlauts(printed).replace(INCLUDED, ' ');
   const names = namesIn(text);
   return names.flatMap(({ name, kind }, i) => {
-    if (names.slice(0, i).some((earlier) => earlier.kind === kind)) return [];
-    const next = names.slice(i + 1).find((later) => later.kind !== kind);
+    // "Papier, Pappe" is one bin, but "Papier 1 Papier 2" names two tours.
+    const repeats = (later: number): boolean => {
+      const first = names.slice(0, later).findLast((earlier) => earlier.kind === names[later]!.kind);
+      return first !== undefined && !/\d/.test(text.slice(first.end, names[later]!.start));
+    };
+    if (repeats(i)) return [];
+    const next = names.find((_, later) => later > i && !repeats(later));
     const synonym = names.findLast((other) => other.kind === kind && other.end <= (next?.start ?? Infinity))!;
     const tail = text.slice(synonym.end, next?.start);
     const [own = ''] = tail.split(/(?<!\d)[/+;]/);
