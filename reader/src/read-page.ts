@@ -64,9 +64,7 @@ export async function readPage(page: Page, known: PageHints): Promise<PageFindin
 
   const hasMarks = cells.length + rows.length > 0;
   const legend = hasMarks || known.followsMarks ? legendOf(outsideOf(rows, outside), picture, cells) : [];
-  const textHeight =
-    median([...cells, ...rows].flatMap(({ labels }) => labels.slice(0, 1)).map(heightOf)) ||
-    median(words.map(heightOf));
+  const textHeight = median(grids.map((grid) => grid.textHeight)) || sheet.textHeight;
   const daysOf = (own: DatedCell[], stripOf: (day: MarkedDay) => string): MarkedDay[] => {
     const days = markedDays(own, withoutWeekNumbers(words, own), picture, textHeight);
     const around = outsideOf(own, outside);

@@ -1,7 +1,8 @@
 import { rhythmOf } from '@waste/core/bins/rhythm';
-import { byDate } from '@waste/core/days/day';
+import { byDate, daysBetween } from '@waste/core/days/day';
 import type { ReadEvent, UnknownMark } from '@waste/core/import/reading';
-import { hexOf } from '../marks/colour.ts';
+import { clusters, shareOf } from '../statistics.ts';
+import { difference, hexOf } from '../marks/colour.ts';
 import { lettersOf, unknownMarks, type MarkOnDay } from '../marks/unknown.ts';
 import { usualBinsOf } from '../marks/usual-colours.ts';
 import { grown, heightOf, type Size } from '../page/box.ts';
@@ -16,6 +17,10 @@ export interface UnexplainedMark extends MarkOnDay {
 
 const CONFIDENCE = { named: 0.8, guessed: 0.4 };
 const LONGEST_HOUSEHOLD_RHYTHM = 28;
+const SHADES = 28;
+
+const sharesDates = (a: UnknownMark, b: UnknownMark): boolean =>
+  shareOf(b.dates, ({ date }) => a.dates.some((other) => other.date === date)) > 0.8;
 
 /** The marks to ask about, and the dates that their colours suggest until the resident has answered. */
 export function questionsOf(unexplained: UnexplainedMark[]): { marks: UnknownMark[]; guesses: ReadEvent[] } {
@@ -23,10 +28,23 @@ export function questionsOf(unexplained: UnexplainedMark[]): { marks: UnknownMar
     example: group[0].mark,
     question: questionOf(group, `mark-${i + 1}`),
   }));
-  const regular = groups.filter(({ example, question }) => {
-    const rhythm = rhythmOf([...new Set(question.dates.map(({ date }) => date))]) ?? Infinity;
-    return example.figure?.isFilled && !question.text && rhythm >= 7 && rhythm <= LONGEST_HOUSEHOLD_RHYTHM;
+  const rhythmic = groups.filter(({ example, question }) => {
+    const dates = [...new Set(question.dates.map(({ date }) => date))];
+    const rhythm = rhythmOf(dates) ?? Infinity;
+    const isThroughout = dates.length * rhythm > 0.6 * daysBetween(dates[0]!, dates.at(-1)!);
+    return (
+      example.figure?.isFilled &&
+      !question.text &&
+      isThroughout &&
+      rhythm >= 7 &&
+      rhythm <= LONGEST_HOUSEHOLD_RHYTHM
+    );
   });
+  // A darker band within a fill is the same mark again.
+  const regular = clusters(
+    rhythmic,
+    (a, b) => difference(a.example.colour, b.example.colour) < SHADES && sharesDates(a.question, b.question),
+  ).map(([first]) => first);
   const bins = usualBinsOf(regular.map(({ example }) => example.colour));
   const guesses = regular.flatMap(({ question: { id, dates } }, i) => {
     const bin = bins[i];

@@ -15,7 +15,7 @@ interface Block {
   weeks: DayNumber[][];
 }
 
-const FEWEST_NUMBERS = 15;
+const FEWEST_NUMBERS = { printed: 20, recognised: 15 };
 /** In column widths. */
 const FARTHEST_OFF_COLUMN = 0.3;
 const TALLEST_WEEK = 3;
@@ -29,7 +29,9 @@ export function blocksOf(parts: GridParts, view: View): MonthGrid[] {
   const blocks = parts.numbers
     .filter(({ day }) => day >= 10 && day <= 21)
     .flatMap((seed) => blockAround(seed, parts.numbers) ?? [])
-    .filter((block) => sizeOf(block) >= FEWEST_NUMBERS);
+    .filter(
+      (block) => sizeOf(block) >= (parts.areExact ? FEWEST_NUMBERS.printed : FEWEST_NUMBERS.recognised),
+    );
   // Each month is found from many seeds, and in part from a week number too.
   const used = new Set<DayNumber>();
   return blocks
@@ -107,11 +109,15 @@ function gridOf(block: Block, parts: GridParts, view: View): MonthGrid {
   const ys = weekCentres(weeks);
   const height = median(ys.slice(1).map((y, i) => y - ys[i]!));
   const width = block.pitch;
-  const across = numbers.map((n) => ({
-    ...n,
-    left: centreX(n) - 0.4 * width,
-    right: centreX(n) + 0.4 * width,
-  }));
+  // Above the first week, the nearest edge may be that of the heading.
+  const across = weeks
+    .slice(1)
+    .flat()
+    .map((n) => ({
+      ...n,
+      left: centreX(n) - 0.4 * width,
+      right: centreX(n) + 0.4 * width,
+    }));
   // Without rules, a number with room below it heads its cell.
   const above =
     leadOf(view, across, height) ?? (height > 3 * parts.textHeight ? parts.textHeight : height / 2);
@@ -135,7 +141,13 @@ function gridOf(block: Block, parts: GridParts, view: View): MonthGrid {
   });
   const head = headOf(boxAround(cells), parts, view);
   const firstWeekday = (firstColumn + weekStart(block, ys[0]!, parts)) % 7;
-  return { month: head?.month ?? null, year: head?.year ?? null, firstWeekday, cells };
+  return {
+    month: head?.month ?? null,
+    year: head?.year ?? null,
+    firstWeekday,
+    cells,
+    textHeight: parts.textHeight,
+  };
 }
 
 /** The line of each week. One without any number read continues the others. */

@@ -14,7 +14,13 @@ import { stripsOf } from './strips.ts';
 export function findGrids(words: Word[], picture: Picture): MonthGrid[] {
   const numbers = dayNumbersOf(words);
   const textHeight = median(numbers.map(heightOf));
-  let parts: GridParts = { numbers, weekdays: weekdayNamesOf(words), heads: monthHeadsOf(words), textHeight };
+  let parts: GridParts = {
+    numbers,
+    weekdays: weekdayNamesOf(words),
+    heads: monthHeadsOf(words),
+    textHeight,
+    areExact: words.every(({ confidence }) => confidence === 1),
+  };
   const grids: MonthGrid[] = [];
   for (const find of [blocksOf, stripsOf]) {
     for (const isTransposed of [false, true]) {
@@ -38,11 +44,11 @@ export function findGrids(words: Word[], picture: Picture): MonthGrid[] {
   return linesOf(placed).flatMap((line) => line.map(({ grid }) => grid));
 }
 
-const transposedParts = ({ numbers, weekdays, heads, textHeight }: GridParts): GridParts => ({
+const transposedParts = ({ numbers, weekdays, heads, ...rest }: GridParts): GridParts => ({
   numbers: numbers.map(transposed),
   weekdays: weekdays.map(transposed),
   heads: heads.map(transposed),
-  textHeight,
+  ...rest,
 });
 
 const transposedGrid = (grid: MonthGrid): MonthGrid => ({

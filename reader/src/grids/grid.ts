@@ -16,6 +16,8 @@ export interface MonthGrid {
   /** The weekday of the 1st, where the grid shows it. Monday is 0. */
   firstWeekday: number | null;
   cells: DayCell[];
+  /** Of its day numbers. */
+  textHeight: number;
 }
 
 export interface DayNumber extends Box {
@@ -35,4 +37,6 @@ export interface GridParts {
   heads: MonthHead[];
   /** Of the day numbers. */
   textHeight: number;
+  /** They are a PDF's own text, so no number is missing by chance. */
+  areExact: boolean;
 }

@@ -29,7 +29,7 @@ export function stripsOf(parts: GridParts, view: View): MonthGrid[] {
   const bands = clusters(runs, (a, b) => overlapY(boxAround(a), boxAround(b)) > 0.3 * heightOf(boxAround(b)));
   return bands.flatMap((band) => {
     // A shorter run of numbers counts tours or paragraphs.
-    if (!band.some((run) => run.at(-1)!.day >= EARLIEST_END)) return [];
+    if (!band.some((run) => run.at(-1)!.day >= EARLIEST_END && (!parts.areExact || isDense(run)))) return [];
     const inOrder = completed(
       clusters(
         band.sort((a, b) => b.length - a.length),
@@ -46,6 +46,9 @@ export function stripsOf(parts: GridParts, view: View): MonthGrid[] {
     return lanes.map((lane) => gridOf(lane, parts.weekdays, view));
   });
 }
+
+/** The dates in a table can count up by chance, but not for long or without gaps. */
+const isDense = (run: DayRun): boolean => run.length >= Math.max(12, 0.7 * (run.at(-1)!.day - run[0]!.day));
 
 /** The nearest line of headings that has the most months in it. */
 function headsAbove(runs: DayRun[], { heads, textHeight }: GridParts): MonthHead[] {
@@ -170,7 +173,13 @@ function gridOf(lane: Lane, weekdays: WeekdayName[], view: View): MonthGrid {
     ...place,
     labels: [run[i]!, ...nameAt(i)].filter((label) => containsCentre(place, label)),
   }));
-  return { month: head?.month ?? null, year: head?.year ?? null, firstWeekday: firstWeekdayOf(named), cells };
+  return {
+    month: head?.month ?? null,
+    year: head?.year ?? null,
+    firstWeekday: firstWeekdayOf(named),
+    cells,
+    textHeight: median(run.map(view.isTransposed ? widthOf : heightOf)),
+  };
 }
 
 /** The top of each row, and the bottom of the last. */

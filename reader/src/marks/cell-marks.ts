@@ -34,11 +34,20 @@ export function markedDays(
   });
   const shading = shadingOf(painted);
   const texts = new BoxIndex(words.filter(isText));
+  const symbols = new BoxIndex(words.filter(({ text }) => /^[•●·✓✔]$/.test(text)));
   return painted.map((cell) => {
     const own = texts
       .within(cell)
       .filter((word) => !isOnLabel(cell, word) && heightOf(word) < 1.2 * heightOf(cell));
-    const marks = marksOf(cell, own, shading, textHeight).sort((a, b) => a.left - b.left);
+    const found = marksOf(cell, own, shading, textHeight);
+    // A dot too small to be seen as a figure still ticks its column.
+    const ticks = symbols
+      .within(cell)
+      .filter((symbol) => !found.some((mark) => sharedArea(mark, symbol) > 0))
+      .map((symbol) => ({ ...symbol, text: 'x' }));
+    const marks = (ticks.length > 0 ? marksOf(cell, [...own, ...ticks], shading, textHeight) : found).sort(
+      (a, b) => a.left - b.left,
+    );
     return { ...boxOf(cell), date: cell.date, confidence: cell.confidence, marks };
   });
 }

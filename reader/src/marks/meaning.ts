@@ -3,7 +3,7 @@ import { commonest, leastBy, shareOf } from '../statistics.ts';
 import { binsIn, mentionsIn, type PrintedBin } from '../text/bins.ts';
 import { namesHoliday } from '../text/calendar-words.ts';
 import { districtsIn, toursIn } from '../text/tours.ts';
-import { codesIn, customaryBins, type CodedBins } from './codes.ts';
+import { codesIn, CROSS, customaryBins, type CodedBins } from './codes.ts';
 import { difference, isGrey, SAME_INK } from './colour.ts';
 import { likeness } from './figures.ts';
 import type { LegendEntry } from './legend.ts';
@@ -25,7 +25,6 @@ const NEAREST_OTHER_COLOUR = 17;
 const CLEAR_LEAD = 3;
 const SURELY_READ = 0.8;
 const WEIGHT_OF_LOOK = 8;
-const CROSS = /^[xX×+]$/;
 
 const fromCodes = (codes: CodedBins[], confidence: number): Meaning[] =>
   codes.flatMap(({ bins, tours }) => bins.map((bin) => ({ bin, tours, confidence })));
@@ -38,8 +37,8 @@ export function meaningsOf(marks: Mark[], legend: LegendEntry[]): Map<Mark, Mean
     const found =
       byWords(mark, legend) ??
       byCode(mark, legend) ??
-      byHead(mark, legend) ??
       byColour(mark, legend) ??
+      byHead(mark, legend) ??
       byCustom(mark, hasLegend);
     if (found) meanings.set(mark, found);
   }
@@ -73,15 +72,19 @@ function byWords({ text }: Mark, legend: LegendEntry[]): Meaning[] | null {
 
 function byCode(mark: Mark, legend: LegendEntry[]): Meaning[] | null {
   const fill = mark.figure?.isFilled ? nearestEntries(mark, legend)[0] : undefined;
-  const codes = codesIn(mark.text, (code) => {
-    const entry = leastBy(
-      legend.filter((entry) => entry.code === code),
-      (entry) => costOf(mark, entry) + (entry.bins.length > 0 ? 0 : CLEAR_LEAD),
-    );
-    // On another bin's colour, the same letter is a tour.
-    const isOverruled = entry?.figure && fill && costOf(mark, entry) > NEAREST_OTHER_COLOUR;
-    return isOverruled ? undefined : entry?.bins;
-  });
+  const codes = codesIn(
+    mark.text,
+    (code) => {
+      const entry = leastBy(
+        legend.filter((entry) => entry.code === code),
+        (entry) => costOf(mark, entry) + (entry.bins.length > 0 ? 0 : CLEAR_LEAD),
+      );
+      // On another bin's colour, the same letter is a tour.
+      const isOverruled = entry?.figure && fill && costOf(mark, entry) > NEAREST_OTHER_COLOUR;
+      return isOverruled ? undefined : entry?.bins;
+    },
+    fill !== undefined,
+  );
   return codes && fromCodes(codes, CONFIDENCE.code);
 }
 

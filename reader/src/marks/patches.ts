@@ -48,7 +48,8 @@ function joined(pieces: Patch[], textHeight: number): Patch[] {
   for (const piece of pieces.sort((a, b) => b.area - a.area)) {
     const whole = patches.find((patch) => {
       const isOverOrUnder =
-        overlapX(patch, piece) > 0.6 * widthOf(piece) && overlapY(patch, piece) > -textHeight;
+        overlapX(patch, piece) > 0.6 * Math.max(widthOf(piece), widthOf(patch)) &&
+        overlapY(patch, piece) > -textHeight;
       const touches = overlapX(patch, piece) >= 0 && overlapY(patch, piece) >= 0;
       return (isOverOrUnder || touches) && difference(patch.colour, piece.colour) < SAME_INK;
     });

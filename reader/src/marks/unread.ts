@@ -2,6 +2,7 @@ import { grown, heightOf, widthOf, type Box } from '../page/box.ts';
 import type { Page } from '../page/page.ts';
 import { clusters, shareOf } from '../statistics.ts';
 import { weekdayNamed } from '../text/calendar-words.ts';
+import { CROSS } from './codes.ts';
 import { difference, SAME_INK } from './colour.ts';
 import { likeness } from './figures.ts';
 import type { LegendEntry } from './legend.ts';
@@ -11,6 +12,8 @@ const WELL_READ = 0.9;
 const LEGIBLE = 0.5;
 const SAME_ICON = { likeness: 0.85, difference: 12 };
 const SHARE_WORTH_OCR = 0.2;
+/** What OCR makes of lone digits. It also knows text on its side, where a 2 is an N. */
+const LOOKALIKES: Record<string, string> = { N: '2', Z: '2', I: '1', l: '1', O: '0' };
 const LONGEST_CODE = 4;
 /** In text heights. */
 const ONE_LINE = 2.5;
@@ -55,7 +58,16 @@ export async function readUnreadMarks(
     const misfits = colours
       .filter((alike) => shareOf(alike, fits) > SHARE_OF_ALPHABET)
       .flatMap((alike) => alike.filter((mark) => !fits(mark)));
-    await read(misfits, alphabet);
+    for (const mark of misfits)
+      mark.text = [...mark.text]
+        .map((letter) => (alphabet.includes('0') && LOOKALIKES[letter]) || letter)
+        .join('');
+    const garbled = misfits.filter(
+      (mark) => !fits(mark) && !CROSS.test(mark.text) && !legend.some(({ code }) => code === mark.text),
+    );
+    await read(garbled, alphabet);
+    // A lone character that still does not fit is better unread than wrong.
+    for (const mark of garbled) if (!fits(mark) && mark.text.length === 1) mark.text = '';
   }
 }
 
