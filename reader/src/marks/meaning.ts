@@ -42,6 +42,16 @@ export function meaningsOf(marks: Mark[], legend: LegendEntry[]): Map<Mark, Mean
       byCustom(mark, hasLegend);
     if (found) meanings.set(mark, found);
   }
+  // Where tours are printed in their bins' colours, those in black or grey are the grey bin's.
+  const looseTours = marks.filter(({ figure, text }) => !figure && /^\d/.test(text) && toursIn(text));
+  const greyBins = legend.find(
+    ({ bins, figure }) => figure && isGrey(figure.colour) && bins.length > 0,
+  )?.bins;
+  if (greyBins && shareOf(looseTours, (mark) => meanings.has(mark) && !isGrey(mark.colour)) > 0.4) {
+    for (const mark of looseTours.filter((mark) => !meanings.has(mark) && isGrey(mark.colour))) {
+      meanings.set(mark, fromCodes([{ bins: greyBins, tours: toursIn(mark.text)! }], CONFIDENCE.likeOthers));
+    }
+  }
   const examples = [...meanings].filter(
     ([{ figure, text }, found]) => figure?.isFilled && text && found.length > 0,
   );

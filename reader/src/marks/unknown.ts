@@ -39,7 +39,9 @@ export function unknownMarks<T extends MarkOnDay>(unexplained: T[]): [T, ...T[]]
     const isOfKnownMark = known(day).some(
       (other) => other.figure?.isFilled && !mark.text && difference(other.colour, mark.colour) < SAME_INK,
     );
-    return !isLooseCode && !isOfKnownMark && !day.marks.some(({ text }) => namesHoliday(text));
+    const isRemark =
+      !mark.figure && lettersOf(mark).length > 3 && day.marks.some((other) => !open.has(other));
+    return !isRemark && !isLooseCode && !isOfKnownMark && !day.marks.some(({ text }) => namesHoliday(text));
   });
   // Illegible grey strokes on so many days are weekdays or numbers that were not read.
   const isScrawl = ({ mark }: T): boolean =>

@@ -6,8 +6,7 @@ import { monthNamed } from './calendar-words.ts';
 const CODE = /^(?:[A-Z]?\d{1,2}[a-z]?|\d{1,2}[A-Z]|[A-Z]|[IVX]{2,4}|Nord|S[üu]d|Ost|West|Mitte)$/;
 const MOST_IN_A_RANGE = 12;
 
-export const isDistrictWord = (word: string): boolean =>
-  DISTRICT_WORD.test(fold(word).replace(/[^a-z]/g, ''));
+const isDistrictWord = (word: string): boolean => DISTRICT_WORD.test(fold(word).replace(/[^a-z]/g, ''));
 
 /** The tours in "1/2", "Bez. 3+4", "A, B" or "1-3". Null if the text says anything else. */
 export function toursIn(text: string): string[] | null {
