@@ -8,9 +8,9 @@ const LONGEST_TILE = 832;
 const OVERLAP = 32;
 const LEAST_LIKELIHOOD = 0.3;
 
-/** Boxes around the lines of text, found on a copy with this many pixels. */
+/** Boxes around the lines of text, found on a copy with at most this many pixels. */
 export async function detectLines(picture: Picture, area: number): Promise<Box[]> {
-  const copy = await resized(picture, sizeWithArea(picture, area));
+  const copy = await resized(picture, sizeWithArea(picture, Math.min(area, picture.width * picture.height)));
   const mask = new Uint8Array(copy.width * copy.height);
   const [columns, rows] = [tiling(copy.width), tiling(copy.height)];
   for (const [top, bottom] of rows) {

@@ -1,7 +1,8 @@
 import { BoxIndex } from '../box-index.ts';
-import { type Box, clipped, grown, heightOf, widthOf } from '../box.ts';
+import { type Box, clipped, containsCentre, grown, heightOf, widthOf } from '../box.ts';
 import type { Direction, Word } from '../page.ts';
 import { fromSharp, type Picture, toSharp, turned } from '../picture.ts';
+import { quantile } from '../quantile.ts';
 import type { Blob } from './blobs.ts';
 import { detectLines } from './detect.ts';
 import { lettersOn } from './letters.ts';
@@ -30,7 +31,15 @@ async function readDetected(picture: Picture, detected: Box[]): Promise<Word[]> 
   const letters = lettersOn(picture);
   const index = new BoxIndex(letters);
   const taken = new Set(sideways.flatMap((word) => index.within(word)));
-  const free = letters.filter((letter) => !taken.has(letter));
+  // What is much larger than the page's text and no part of a detected line is a cell or an icon.
+  const highest = 2.5 * quantile(letters.map(heightOf), 0.5);
+  const isHeading = (letter: Blob): boolean =>
+    detected.some(
+      (box) => containsCentre(box, letter) && heightOf(box) > 0.8 * heightOf(letter) && !isUpended(box),
+    );
+  const free = letters.filter(
+    (letter) => !taken.has(letter) && (heightOf(letter) < highest || isHeading(letter)),
+  );
   const upright = await readLines(picture, linesFrom(detected, free));
   return [...upright.flat().filter(isPlausible), ...sideways];
 }
@@ -89,13 +98,16 @@ async function turnFor(picture: Picture, detected: Box[]): Promise<Direction> {
   return [...scores].sort((a, b) => b[1] - a[1])[0]![0];
 }
 
-/** Column heads and month names that run up or down the page. A column of digits reads badly this way. */
+const isProse = (text: string): boolean =>
+  /[aeiouäöü]/i.test(text) && new Set(text.match(/\p{L}/gu)).size >= 3;
+
+/** Column heads and month names that run up or down the page. Turned, a column of twos reads as NNN. */
 async function readSideways(picture: Picture, boxes: Box[]): Promise<Word[]> {
   const words: Word[] = [];
   for (const box of boxes) {
     const [up, down] = [await readCutOut(picture, box, 90), await readCutOut(picture, box, 270)];
     const best = sureLetters(up) >= sureLetters(down) ? up : down;
-    if (best.some(({ text, confidence }) => confidence > 0.7 && /\p{L}{3}/u.test(text))) words.push(...best);
+    if (best.some(({ text, confidence }) => confidence > 0.7 && isProse(text))) words.push(...best);
   }
   return words;
 }

@@ -19,11 +19,11 @@ export function legibleGlyphs(glyphs: Glyph[]): Glyph[] {
     .map((glyph) => (isUnreadable(glyph) ? { ...glyph, text: '•' } : glyph));
 }
 
-/** Glyph numbers taken for characters give text like `$EIDOONDOHQGHU`: hardly any of the commonest letters. */
+/** Glyph numbers taken for characters give text like `$EIDOONDOHQGHU`, with half the usual vowels. */
 function isScrambled(glyphs: Glyph[]): boolean {
-  const text = glyphs.map((glyph) => glyph.text).join('');
-  const count = (pattern: RegExp): number => text.match(pattern)?.length ?? 0;
-  const letters = count(/\p{L}/gu);
-  const isVaried = new Set(text.match(/\p{L}/gu)).size > 20;
-  return letters > 80 && isVaried && count(/[aeinrst]/gi) < 0.3 * letters;
+  const text = glyphs.map((glyph) => (glyph.mayStartWord ? ' ' : '') + glyph.text).join('');
+  // Each word counts once, or a column of "Fr" would outweigh the prose.
+  const letters = [...new Set(text.match(/\p{L}{4,}/gu))].join('');
+  const vowels = letters.match(/[aeiouäöü]/gi)?.length ?? 0;
+  return letters.length > 80 && vowels < 0.24 * letters.length;
 }

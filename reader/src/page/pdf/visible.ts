@@ -1,11 +1,12 @@
 import { BoxIndex } from '../box-index.ts';
 import { type Box, clipped, heightOf, widthOf } from '../box.ts';
 import type { Picture } from '../picture.ts';
-import type { View } from './glyphs.ts';
+import { glyphsOf, type View } from './glyphs.ts';
+import { legibleGlyphs } from './legible.ts';
 import { without } from './objects.ts';
 import type { PdfPage } from './pdfium.ts';
 import { render } from './render.ts';
-import type { PrintedWord } from './words.ts';
+import { type PrintedWord, wordsFrom } from './words.ts';
 
 const FAINTEST_INK = 16;
 const MOST_REDRAWN = 150;
@@ -20,7 +21,8 @@ export function visibleWords(
   picture: Picture,
   words: PrintedWord[],
 ): PrintedWord[] {
-  const inked = words.filter((word) => hasInk(picture, clipped(word, picture)));
+  const isInked = (word: Box): boolean => hasInk(picture, clipped(word, picture));
+  const inked = words.filter(isInked);
   const index = new BoxIndex(inked);
   const overlapping = new Set(
     inked.flatMap((word) => {
@@ -36,7 +38,19 @@ export function visibleWords(
     return Buffer.compare(bare.data, render(page, view, area).data) === 0;
   };
   const covered = new Set([...overlapping].slice(0, MOST_REDRAWN).filter(isCovered));
-  return inked.filter((word) => !covered.has(word));
+  const shown = inked.filter((word) => !covered.has(word));
+  const objectsOf = (some: Iterable<PrintedWord>): Set<number> =>
+    new Set([...some].flatMap(({ objects }) => [...objects]));
+  const hidden = objectsOf(covered).difference(objectsOf(shown));
+  if (hidden.size === 0) return shown;
+  // PDFium drops a character that repeats one beneath it, so "15." over "14." came out as "5".
+  return without(page, hidden, () => wordsFrom(legibleGlyphs(glyphsOf(page, view)))).filter(
+    (word) =>
+      isInked(word) &&
+      ![...covered].some(
+        ({ text, left, top }) => text === word.text && left === word.left && top === word.top,
+      ),
+  );
 }
 
 /** Ink changes a pixel against the one beside it and the one below it; a rule does only one of these. */

@@ -2,6 +2,7 @@ import sharp from 'sharp';
 import { MOST_PIXELS, ReaderRefusal } from '../../refusal.ts';
 import type { PageSource } from '../page.ts';
 import { fromSharp, sizeWithArea } from '../picture.ts';
+import { isTooBlurred } from './blur.ts';
 import { readPhoto } from './read-photo.ts';
 
 const DECODED_AREA = 13_000_000;
@@ -27,7 +28,10 @@ export async function openPhoto(bytes: Uint8Array): Promise<PageSource> {
         .resize(width, height, { fit: 'fill' })
         .flatten({ background: 'white' })
         .toColourspace('srgb');
-      return readPhoto(await fromSharp(decoded).catch(refuseAsBroken));
+      const photo = await fromSharp(decoded).catch(refuseAsBroken);
+      const page = await readPhoto(photo);
+      if (isTooBlurred(photo, page.words)) throw new ReaderRefusal('blurred');
+      return page;
     },
   };
 }
