@@ -35,8 +35,8 @@ export function meaningsOf(marks: Mark[], legend: LegendEntry[]): Map<Mark, Mean
   const hasLegend = legend.filter(({ bins, doubt }) => bins.length > 0 && doubt === 0).length > 1;
   for (const mark of marks) {
     const found =
-      byWords(mark, legend) ??
       byCode(mark, legend) ??
+      byWords(mark, legend) ??
       byColour(mark, legend) ??
       byHead(mark, legend) ??
       byCustom(mark, hasLegend);
@@ -71,11 +71,16 @@ function byWords({ text }: Mark, legend: LegendEntry[]): Meaning[] | null {
   return mentions.flatMap(({ bin, after }) => {
     // In "Rest + Bio 2" the tour is that of both.
     const tours = /^\W*[+/&]\W*$/.test(after) ? lastTours : toursIn(after);
-    const codes = tours ? null : codesIn(after, binsOf);
-    const rest = tours || codes ? undefined : after;
+    // Codes may follow the name and its own tours: "Rest 2 GS 1".
+    const codes = tours ? null : codesIn(`Own ${after}`, (code) => (code === 'Own' ? [bin] : binsOf(code)));
+    if (codes) return fromCodes(codes, CONFIDENCE.code);
     return [
-      { bin, tours: tours ?? districtsIn(after), confidence: CONFIDENCE.word, rest },
-      ...fromCodes(codes ?? [], CONFIDENCE.code),
+      {
+        bin,
+        tours: tours ?? districtsIn(after),
+        confidence: CONFIDENCE.word,
+        rest: tours ? undefined : after,
+      },
     ];
   });
 }
