@@ -1,7 +1,7 @@
 import type { DatedCell } from '../dates/grid-days.ts';
-import { areaOf, boxOf, sharedArea } from '../geometry.ts';
+import { areaOf, boxOf, overlapX, overlapY, sharedArea } from '../geometry.ts';
 import { BoxIndex } from '../page/box-index.ts';
-import { containsCentre, grown, heightOf, type Box } from '../page/box.ts';
+import { containsCentre, grown, heightOf, widthOf, type Box } from '../page/box.ts';
 import type { Word } from '../page/page.ts';
 import type { Picture } from '../page/picture.ts';
 import { leastBy, sum } from '../statistics.ts';
@@ -86,7 +86,13 @@ function marksOf(
 
   const fillUnder = (word: Word): Figure | undefined =>
     leastBy(
-      filled.filter((figure) => containsCentre(figure, word)),
+      filled.filter(
+        (figure) =>
+          containsCentre(figure, word) ||
+          (word.text.length < 3 &&
+            overlapX(figure, word) > 0.8 * widthOf(word) &&
+            overlapY(figure, word) > 0.25 * heightOf(word)),
+      ),
       areaOf,
     );
   const wordsOn = Map.groupBy(words, fillUnder);

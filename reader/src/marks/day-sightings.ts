@@ -7,6 +7,8 @@ import type { Meaning } from './meaning.ts';
 
 /** A name has to come back this often beside a bin to count as a district. */
 const FEWEST_DATES_OF_A_PLACE = 3;
+/** Fewer codes than this beside a bin are misread icons, not tours. */
+const SHARE_WITH_TOURS = 0.3;
 /** Below this, OCR has more likely misread a text than not. */
 const SHAKY_TEXT = 0.7;
 
@@ -36,7 +38,7 @@ export function sightingsOfDays(days: MarkedDay[], meanings: Map<Mark, Meaning[]
       ];
       return named.length > 0 ? [...(tours ?? []), ...named] : tours;
     };
-    const hasTours = shareOf(ofBin, (meaning) => toursOf(meaning)?.length) > 0.5;
+    const hasTours = shareOf(ofBin, (meaning) => toursOf(meaning)?.length) > SHARE_WITH_TOURS;
     return ofBin.map((meaning): Sighting => {
       const { bin, day, mark, zones } = meaning;
       const read = toursOf(meaning);
