@@ -13,7 +13,7 @@ const MESSAGES = {
   blurred: 'The photo is too blurred to read. Take it again, closer and in good light.',
 };
 
-export type RefusalCode = keyof typeof MESSAGES;
+type RefusalCode = keyof typeof MESSAGES;
 
 /** The file is at fault, so trying the same one again is useless. */
 export class ReaderRefusal extends Error {

@@ -26,7 +26,7 @@ const LAYOUTS = {
 export type Layout = keyof typeof LAYOUTS;
 export const LAYOUT_NAMES = Object.keys(LAYOUTS) as Layout[];
 
-export interface Wishes {
+interface Wishes {
   layout?: Layout;
   marks?: MarkStyle;
   /** How many districts or tours. 0 is a calendar for everyone. */

@@ -11,7 +11,7 @@ const STRETCH = 1.2;
 const WIDEST = 3200;
 
 /** A line of text at the size that the recogniser takes. */
-export interface Strip {
+interface Strip {
   box: Box;
   width: number;
   /** From a place along the strip to the picture. */

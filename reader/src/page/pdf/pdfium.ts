@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium';
 
-export type Pdfium = WrappedPdfiumModule & {
+type Pdfium = WrappedPdfiumModule & {
   /** Calls a function that answers through pointers, and gives the numbers that it wrote. */
   numbersFrom(
     type: 'float' | 'i32',

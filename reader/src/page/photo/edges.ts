@@ -28,7 +28,7 @@ export function edgesOf(picture: Picture): Edge[] {
   return edges;
 }
 
-export const strengthOf = ({ dx, dy }: Edge): number => Math.sqrt(dx * dx + dy * dy);
+const strengthOf = ({ dx, dy }: Edge): number => Math.sqrt(dx * dx + dy * dy);
 
 /** Print and the sheet's rim, without the grain of the table. */
 export function strongEdges(edges: Edge[]): Edge[] {
