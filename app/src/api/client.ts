@@ -22,24 +22,26 @@ export class ApiFailure extends Error {
 
 interface RequestOptions {
   method?: 'GET' | 'POST' | 'PUT' | 'DELETE';
-  /** Sent as JSON, or as it is if it is a form. */
+  /** Sent as JSON, or as it is if it is bytes. */
   body?: object;
+  headers?: Record<string, string>;
   token?: string;
   timeoutMs?: number;
 }
 
 /** Calls `/api/PATH`: GET without a body, POST with one. Every failure is an `ApiFailure`. */
 export async function callApi<Answer>(path: string, options: RequestOptions = {}): Promise<Answer> {
-  const { body, token, method = body ? 'POST' : 'GET', timeoutMs = TIMEOUT_MS } = options;
-  const isJson = body && !(body instanceof FormData);
+  const { body, headers, token, method = body ? 'POST' : 'GET', timeoutMs = TIMEOUT_MS } = options;
+  const isBytes = body instanceof Uint8Array;
   try {
     const response = await fetch(`${serverUrl()}/api/${path}`, {
       method,
       headers: {
-        ...(isJson && { 'content-type': 'application/json' }),
+        ...headers,
+        ...(body && { 'content-type': isBytes ? 'application/octet-stream' : 'application/json' }),
         ...(token && { authorization: `Bearer ${token}` }),
       },
-      body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
+      body: isBytes ? (body as Uint8Array<ArrayBuffer>) : JSON.stringify(body),
       signal: AbortSignal.timeout(timeoutMs),
     });
     const answer: unknown = response.status === 204 ? undefined : await response.json();

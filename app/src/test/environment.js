@@ -4,8 +4,8 @@ const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-nat
 const loadNatively = process.getBuiltinModule('node:module').createRequire(__filename);
 
 module.exports = class extends ReactNativeEnvironment {
-  async setup() {
-    await super.setup();
+  constructor(...setting) {
+    super(...setting);
     this.global.outside = {
       network: { fetch, AbortSignal, AbortController, FormData, Blob },
       /** Loads a module of the server or providers, by its path from the project's root. */

@@ -9,7 +9,10 @@ import { Message } from './Message';
 import { Screen } from './Screen';
 
 /** Leaves a flow or an inner screen for the list of dates. */
-export const goHome = (): void => router.dismissTo('/');
+export function goHome(): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate('/');
+}
 
 export function NotFound(): ReactNode {
   const t = useT();

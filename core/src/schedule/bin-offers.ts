@@ -56,7 +56,7 @@ function describeRhythm({ rhythm, dates }: BinOffer, t: Translator): string {
   return t('dates.everyWeeks', { count: rhythm / 7 });
 }
 
-/** "alle 2 Wochen, nächster Termin Di 12.1." */
+/** "alle 2 Wochen, wieder Di 12.1." */
 export function describeOffer(offer: BinOffer, today: Day, t: Translator): string {
   const next = offer.dates.find((date) => date >= today);
   return (

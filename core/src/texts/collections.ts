@@ -111,7 +111,7 @@ export const bins = bilingual(
     questionText: 'Nur diese erscheinen in Liste, Erinnerungen und Kalender.',
     variants: 'Mehrere Varianten: Wähle deine. Sie steht auf dem Deckel oder im Gebührenbescheid.',
     chooseVariant: 'Wähle bei „{{bin}}“ mindestens eine Variante.',
-    nextDate: 'nächster Termin {{date}}',
+    nextDate: 'wieder {{date}}',
     looks: 'Name und Farbe',
     bin: 'Tonne',
     name: 'Name',

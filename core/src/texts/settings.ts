@@ -9,7 +9,7 @@ export const welcome = bilingual(
     reminderText: 'Per Mitteilung, E-Mail oder in deinem Kalender.',
     free: 'Kostenlos und privat',
     start: 'Los geht’s',
-    haveData: 'Ich habe schon ein Konto oder eine Sicherung',
+    haveData: 'Ich habe schon ein Konto',
   },
   {
     title: 'Never miss a bin day again',
@@ -19,7 +19,7 @@ export const welcome = bilingual(
     reminderText: 'By notification, by e-mail or in your calendar.',
     free: 'Free and private',
     start: 'Get started',
-    haveData: 'I have an account or a backup already',
+    haveData: 'I have an account already',
   },
 );
 

@@ -63,8 +63,13 @@ async function readFiles(files: File[], today: Day): Promise<Reading | DocumentR
 }
 
 function checkDistricts(reading: Reading, chosen: string[]): void {
-  const [unknown] = unmatchedDistricts(reading, chosen);
+  const unmatched = unmatchedDistricts(reading, chosen);
+  const [unknown] = unmatched;
   if (unknown === undefined) return;
+  // A sheet often is one district's, or has tours for only some bins. Its other dates are still right.
+  if ('pageCount' in reading && (unmatched.length < chosen.length || reading.districts.length < 2)) {
+    return console.error(`The calendar names no district "${unmatched.join('", "')}".`);
+  }
   const known = reading.districts.map((district) => `"${district}"`).join(', ');
   throw new Error(`There is no district "${unknown}". The calendar has ${known || 'no districts'}.`);
 }

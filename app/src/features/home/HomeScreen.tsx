@@ -1,10 +1,11 @@
 import type { Address } from '@waste/core/address/records';
 import { isDay, type Day } from '@waste/core/days/day';
 import { collectionDays, scheduleOf } from '@waste/core/schedule/schedule';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { SyncBanners } from '@/features/account/SyncBanners';
 import { ProblemBanner } from '@/features/reminders/ProblemBanner';
+import { ResumeScan } from '@/features/scan/ResumeScan';
 import { useActiveAddress } from '@/store/addresses';
 import { setPreferences } from '@/store/edit';
 import { useT } from '@/store/language';
@@ -59,6 +60,7 @@ function Dates({ address, openedDay }: { address: Address; openedDay?: Day }): R
         />
       )}
       {view === 'list' && days[0] && <NextCard address={address} day={days[0]} today={today} />}
+      <ResumeScan />
       <ProblemBanner />
       <SyncBanners />
       {banners(BELOW_THE_CARD)}
@@ -78,8 +80,10 @@ export function HomeScreen(): ReactNode {
   const day = opened.day && isDay(opened.day) ? opened.day : undefined;
 
   useEffect(() => {
-    if (opened.address) void setPreferences({ activeId: opened.address });
-  }, [opened.address, day]);
+    if (!opened.address) return;
+    // Cleared, so that a second tap on the same reminder switches again.
+    void setPreferences({ activeId: opened.address }).then(() => router.setParams({ address: undefined }));
+  }, [opened.address]);
 
   if (address) return <Dates key={day} address={address} openedDay={day} />;
   return (

@@ -25,13 +25,15 @@ interface Props {
   /** Where the reading came from, if it is to be fetched again. */
   url?: string;
   evidence?: Evidence;
+  /** Further buttons above the review list. */
+  actions?: ReactNode;
   /** The resident wants to try another file. */
   onRetry: () => void;
   onSaved?: () => void;
 }
 
 /** From any reading to saved dates: district, review, then the set-up questions. */
-export function ImportFlow({ address, reading, url, evidence, onRetry, onSaved }: Props): ReactNode {
+export function ImportFlow({ address, reading, url, evidence, actions, onRetry, onSaved }: Props): ReactNode {
   const t = useT();
   const today = useToday();
   const questions = useMemo(() => districtQuestions(reading), [reading]);
@@ -77,6 +79,7 @@ export function ImportFlow({ address, reading, url, evidence, onRetry, onSaved }
       skipped={skipped}
       isLink={Boolean(url)}
       evidence={evidence}
+      actions={actions}
       onChangeDistrict={changeDistrict}
       onConfirm={save}
     />

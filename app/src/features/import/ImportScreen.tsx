@@ -10,6 +10,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useEffect, useState, type ReactNode } from 'react';
 import { queries } from '@/api/queries';
 import { fileAt, pickFile, type LocalFile } from '@/device/files';
+import { ResumeScan } from '@/features/scan/ResumeScan';
 import { useT } from '@/store/language';
 import { useOnline } from '@/store/online';
 import { Banner, OfflineBanner } from '@/ui/Banner';
@@ -19,7 +20,7 @@ import { Screen } from '@/ui/Screen';
 import { fetchLink } from './fetch-link';
 import { ImportFlow } from './ImportFlow';
 import { LinkForm } from './LinkForm';
-import { readCalendarFile, refusalOf } from './read-file';
+import { isPdf, readCalendarFile, refusalOf } from './read-file';
 
 type Origin = { url: string } | { url?: undefined; open: () => Promise<LocalFile | null> };
 
@@ -45,12 +46,21 @@ export function ImportScreen({ address, fileUri }: { address: Address; fileUri?:
     router.push({ pathname: '/scan', params: { addressId: address.id, kind } });
 
   useEffect(() => {
-    if (fileUri) mutate({ open: async () => fileAt(fileUri) });
-  }, [fileUri, mutate]);
+    if (!fileUri) return;
+    mutate({
+      async open() {
+        const file = fileAt(fileUri);
+        if (!(await isPdf(file))) return file;
+        router.replace({ pathname: '/scan', params: { addressId: address.id, kind: 'pdf', file: fileUri } });
+        return null;
+      },
+    });
+  }, [address.id, fileUri, mutate]);
 
   if (reading) return <ImportFlow address={address} reading={reading} url={origin?.url} onRetry={reset} />;
   return (
     <Screen title={t('importing.title')}>
+      <ResumeScan />
       {!online && <OfflineBanner text={t('importing.offlineText')} />}
       {error && (
         <Banner

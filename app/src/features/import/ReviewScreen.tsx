@@ -24,6 +24,7 @@ interface Props {
   /** A link's dates are edited after saving, since its next fetch would undo edits made here. */
   isLink: boolean;
   evidence?: Evidence;
+  actions?: ReactNode;
   onChangeDistrict?: () => void;
   onConfirm: (events: ReadEvent[]) => Promise<void>;
 }
@@ -53,6 +54,7 @@ export function ReviewScreen({
   skipped,
   isLink,
   evidence,
+  actions,
   onChangeDistrict,
   onConfirm,
 }: Props): ReactNode {
@@ -132,6 +134,7 @@ export function ReviewScreen({
       {onChangeDistrict && !edited && (
         <Button kind="tinted" label={t('review.otherDistrict')} onPress={onChangeDistrict} />
       )}
+      {!edited && actions}
       {!isLink && <Button kind="tinted" icon={Plus} label={t('home.addDate')} onPress={add} />}
       {open && (
         <Sheet title={t('collection.title')} onClose={() => setOpen(undefined)}>

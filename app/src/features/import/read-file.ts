@@ -11,3 +11,10 @@ export async function readCalendarFile(file: LocalFile): Promise<Reading> {
 
 export const refusalOf = (error: unknown): RefusalCode | null =>
   error instanceof ICalendarRefusal ? error.code : null;
+
+const LARGEST_SNIFFED_BYTES = 64 * 1024 * 1024;
+
+/** A file opened from another app often comes without a name. */
+export const isPdf = async (file: LocalFile): Promise<boolean> =>
+  file.size <= LARGEST_SNIFFED_BYTES &&
+  String.fromCharCode(...(await file.bytes()).subarray(0, 4)) === '%PDF';

@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
+import Receipt from 'lucide-react-native/icons/receipt';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { AccountSection } from '@/features/account/AccountSection';
@@ -23,6 +24,9 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen kind="tab" title={t('settings.title')}>
       <AccountSection />
+      <Group>
+        <Row icon={Receipt} title={t('purchases.restore')} onPress={() => router.push('/purchases')} />
+      </Group>
       <Group title={t('settings.language')}>
         {languages.map(({ language, name }) => (
           <ChoiceRow
