@@ -16,6 +16,8 @@ const onPhone = (platform) => ({
   setupFiles: ['<rootDir>/src/test/mock-native.ts', '<rootDir>/src/features/reminders/test/mock-native.ts'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
+    // It ships ES modules, which Jest would load untransformed.
+    '^sonner-native$': '<rootDir>/../node_modules/sonner-native/src/index.tsx',
     '^lucide-react-native/icons/(.*)$': '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
   transform: {
@@ -32,6 +34,11 @@ const onPhone = (platform) => ({
 
 export default {
   testTimeout: 120_000,
+  // The app's toasts and query cache leave timers running.
+  forceExit: true,
+  // Tests start browsers, databases and the reader, which need cores of their own.
+  maxWorkers: '50%',
+  workerIdleMemoryLimit: '2GB',
   projects: [
     ...['core', 'providers', 'reader', 'server', 'e2e'].map(onNode),
     ...['ios', 'android'].map(onPhone),

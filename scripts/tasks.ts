@@ -45,6 +45,10 @@ const tasks: Record<string, () => Promise<void> | void> = {
     run('eslint', ['.']);
     for (const project of ['.', 'core', 'providers', 'reader', 'server', 'app']) run('tsc', ['-p', project]);
   },
+  checkBuilds() {
+    run('node', ['scripts/check-native.ts']);
+    run('node', ['scripts/check-package.ts']);
+  },
   async bench() {
     await build();
     run('node', ['bench/run.ts', ...args]);
