@@ -1,4 +1,4 @@
-import { addressWith } from '@waste/core/reminders/test/addresses';
+import { addressOf, idOf } from '@waste/core/test/addresses';
 import { generateCalendar } from '@waste/reader/test/generate';
 import { drawnPages } from '@waste/reader/test/pictures';
 import { toSharp } from '@waste/reader/page/picture';
@@ -23,7 +23,7 @@ async function choose(page, button, files) {
 }
 
 async function start(product, kind, files) {
-  const page = await product.newPage({ path: '/import', addresses: [addressWith({})] });
+  const page = await product.newPage({ path: '/import', addresses: [addressOf()] });
   await press(page, kind === 'pdf' ? /^PDF/ : /^Photo/);
   await choose(page, kind === 'pdf' ? 'Choose a PDF' : 'Choose photos', files);
   await press(page, 'Continue');
@@ -59,7 +59,7 @@ describeInBrowser('reading a calendar with the real reader', () => {
     await page.getByRole('img', { name: 'A piece of your calendar' }).first().waitFor();
     await press(page, `Save ${calendar.events.length} dates`);
     await press(page, 'Continue');
-    await page.getByRole('tab', { name: 'More' }).waitFor();
+    await press(page, 'Not now');
     await see(page, calendar.events[0].bin);
     await eventually(async () =>
       expect(await stored(product)).toEqual({ jobs: ['done'], purchases: ['consumed'], files: 0 }),
@@ -222,12 +222,12 @@ describeInBrowser('the questions and failures of a reading', () => {
 
   test('a file that cannot be used is refused before the fee prompt', async () => {
     const page = await product.newPage({
-      path: '/scan?addressId=Zuhause&kind=pdf',
-      addresses: [addressWith({})],
+      path: `/scan?addressId=${idOf(1)}&kind=pdf`,
+      addresses: [addressOf()],
     });
     await choose(page, 'Choose a PDF', { ...pdf, buffer: Buffer.alloc(16 * 1024 * 1024) });
     await see(page, 'The file is larger than 15 MB');
-    await page.goto('/scan?addressId=Zuhause&kind=photo');
+    await page.goto(`/scan?addressId=${idOf(1)}&kind=photo`);
     await choose(page, 'Choose photos', { ...photo, buffer: Buffer.from('no picture') });
     await see(page, 'This file cannot be opened');
     expect(await page.getByRole('button', { name: 'Continue' }).isDisabled()).toBe(true);
