@@ -46,6 +46,22 @@ describeInBrowser('from an address or a file to dates', () => {
     expect(await second.getByTestId('day-2027-01-28').textContent()).toContain('Papier');
   });
 
+  test('offline, the app opens with its list and Add Address says why it cannot search', async () => {
+    const page = await product.newPage({
+      addresses: [addressOf({ Papier: ['2027-01-12'] })],
+      serviceWorkers: 'allow',
+    });
+    await page.evaluate(() => navigator.serviceWorker.ready);
+    await page.context().setOffline(true);
+    await page.reload();
+    await page.getByTestId('day-2027-01-12').waitFor();
+    await press(page, 'Switch address: Home');
+    await press(page, 'Add address');
+    await page.getByLabel('Postcode').fill('50667');
+    await see(page, 'You are offline');
+    expect(await page.getByRole('button', { name: 'Find dates' }).isDisabled()).toBe(true);
+  });
+
   test('addresses are switched and deleted, down to the empty state', async () => {
     const addresses = [
       addressOf({ Papier: ['2027-01-12'] }),

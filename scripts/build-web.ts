@@ -21,6 +21,15 @@ function compress(file: string): void {
   writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }));
 }
 
+function listFilesInServiceWorker(folder: string, version: string): void {
+  const files = globSync('_expo/**/*.{js,css}', { cwd: folder }).map(
+    (file) => `/${file.replaceAll('\\', '/')}`,
+  );
+  const worker = join(folder, 'service-worker.js');
+  const header = `const VERSION = '${version}';\nconst FILES = ${JSON.stringify(files)};\n`;
+  writeFileSync(worker, header + readFileSync(worker, 'utf8'));
+}
+
 export function buildWebIfStale(): void {
   const hash = hashOfInputs();
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === hash) return;
@@ -30,6 +39,7 @@ export function buildWebIfStale(): void {
     folder: 'app',
     toStandardError: true,
   });
+  listFilesInServiceWorker(draft, hash);
   for (const script of globSync('**/*.js', { cwd: draft })) compress(join(draft, script));
   rmSync(output, { recursive: true, force: true });
   mkdirSync(dirname(output), { recursive: true });

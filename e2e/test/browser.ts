@@ -41,7 +41,12 @@ export async function startProduct(environment = {}, parts = {}) {
   const browser = await launchBrowser();
 
   async function newPage({ path = '/', addresses, ...options } = {}) {
-    const context = await browser.newContext({ ...PHONE, baseURL: server.url, ...options });
+    const context = await browser.newContext({
+      ...PHONE,
+      baseURL: server.url,
+      serviceWorkers: 'block',
+      ...options,
+    });
     context.setDefaultTimeout(30_000);
     const page = await context.newPage();
     if (addresses) {
