@@ -4,7 +4,6 @@ import type { Sighting } from './dates/sighting.ts';
 import { printedYears, type YearHints } from './dates/years.ts';
 import { withInitials, withLabelsApart } from './grids/day-labels.ts';
 import { findGrids } from './grids/find-grids.ts';
-import { withoutWeekNumbers } from './grids/week-numbers.ts';
 import { datedRows } from './lists/dated-rows.ts';
 import { listSightings } from './lists/list-sightings.ts';
 import { listsOf } from './lists/read-lists.ts';
@@ -66,7 +65,7 @@ export async function readPage(page: Page, known: PageHints): Promise<PageFindin
   const legend = hasMarks || known.followsMarks ? legendOf(outsideOf(rows, outside), picture, cells) : [];
   const textHeight = median(grids.map((grid) => grid.textHeight)) || sheet.textHeight;
   const daysOf = (own: DatedCell[], stripOf: (day: MarkedDay) => string): MarkedDay[] => {
-    const days = markedDays(own, withoutWeekNumbers(words, own), picture, textHeight);
+    const days = markedDays(own, words, picture, textHeight);
     const around = outsideOf(own, outside);
     for (const strip of Map.groupBy(days, stripOf).values()) addHeads(strip, around, textHeight);
     return days;

@@ -10,8 +10,8 @@ export function weekNumberOf(day: Day): number {
   return Math.floor((dayNumber(thursday) - dayNumber(`${thursday.slice(0, 4)}-01-01`)) / 7) + 1;
 }
 
-/** Leaves out the week numbers, which look like tours. A tour meets its week's number only by chance. */
-export function withoutWeekNumbers(words: Word[], cells: (Box & { date: Day; labels: Box[] })[]): Word[] {
+/** The week numbers, which look like tours. A tour meets its week's number only by chance. */
+export function weekNumbersAmong(words: Word[], cells: (Box & { date: Day; labels: Box[] })[]): Word[] {
   const weekOfWord = new Map<Word, number>();
   for (const word of words.filter(({ text }) => /^(KW)?\d\d?\.?(KW)?$/i.test(text))) {
     const cell = cells.find((cell) => containsCentre(cell, word));
@@ -22,5 +22,5 @@ export function withoutWeekNumbers(words: Word[], cells: (Box & { date: Day; lab
   const weeks = new Set(cells.map(({ date }) => weekNumberOf(date)));
   const arePrinted =
     new Set(weekOfWord.values()).size > 0.4 * weeks.size && Math.max(...weekOfWord.values()) > 4;
-  return words.filter((word) => !/^KW\.?$/i.test(word.text) && !(arePrinted && weekOfWord.has(word)));
+  return words.filter((word) => /^KW\.?$/i.test(word.text) || (arePrinted && weekOfWord.has(word)));
 }

@@ -1,5 +1,6 @@
 import type { DatedCell } from '../dates/grid-days.ts';
 import { areaOf, boxOf, overlapX, overlapY, sharedArea } from '../geometry.ts';
+import { weekNumbersAmong } from '../grids/week-numbers.ts';
 import { BoxIndex } from '../page/box-index.ts';
 import { containsCentre, grown, heightOf, widthOf, type Box } from '../page/box.ts';
 import type { Word } from '../page/page.ts';
@@ -28,12 +29,14 @@ export function markedDays(
   picture: Picture,
   textHeight: number,
 ): MarkedDay[] {
+  const weekNumbers = weekNumbersAmong(words, cells);
   const painted = cells.map((cell) => {
     const samples = new Samples(picture, grown(cell, -MARGIN * textHeight), textHeight);
-    return { ...cell, samples, patches: patchesOf(samples, textHeight) };
+    const ownWeekNumbers = weekNumbers.filter((number) => sharedArea(number, cell) > 0);
+    return { ...cell, samples, weekNumbers: ownWeekNumbers, patches: patchesOf(samples, textHeight) };
   });
   const shading = shadingOf(painted);
-  const texts = new BoxIndex(words.filter(isText));
+  const texts = new BoxIndex(words.filter((word) => isText(word) && !weekNumbers.includes(word)));
   const symbols = new BoxIndex(words.filter(({ text }) => /^[•●·✓✔]$/.test(text)));
   return painted.map((cell) => {
     const own = texts
@@ -57,12 +60,12 @@ const isOnLabel = ({ labels }: DatedCell, word: Word): boolean =>
   sum(labels.map((label) => sharedArea(label, word))) > (word.text.length <= 4 ? 0.3 : 0.5) * areaOf(word);
 
 function marksOf(
-  cell: PaintedCell & { samples: Samples },
+  cell: PaintedCell & { samples: Samples; weekNumbers: Word[] },
   words: Word[],
   shading: Set<Patch>,
   textHeight: number,
 ): Mark[] {
-  const { samples, patches, labels } = cell;
+  const { samples, patches, labels, weekNumbers } = cell;
   const grounds = patches.filter((patch) => shading.has(patch)).map(({ colour }) => colour);
   const isStroke = (patch: Patch): boolean =>
     [...words, ...labels].some(
@@ -81,7 +84,10 @@ function marksOf(
     );
   const fills = coloured.filter((patch) => !isBlurredText(patch));
   const filled = filledFigures(samples, fills, textHeight);
-  const explained = [...filled, ...words, ...labels].map((box) => grown(box, 1.5 * samples.step));
+  // Unexplained, a week number's ink would count as a drawing and be read as a tour.
+  const explained = [...filled, ...words, ...labels, ...weekNumbers].map((box) =>
+    grown(box, 1.5 * samples.step),
+  );
   const drawn = grounds.length > 0 ? drawnFigures(samples, grounds, explained, textHeight) : [];
 
   const fillUnder = (word: Word): Figure | undefined =>
