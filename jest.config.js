@@ -2,6 +2,10 @@ const onNode = (name) => ({
   displayName: name,
   roots: [`<rootDir>/${name}`],
   testMatch: ['**/*.test.ts'],
+  ...(name === 'reader' && {
+    testEnvironment: '<rootDir>/reader/src/test/environment.js',
+    moduleNameMapper: { '^onnxruntime-node$': '<rootDir>/reader/src/test/onnxruntime.cjs' },
+  }),
   extensionsToTreatAsEsm: ['.ts'],
   transform: { '\\.ts$': ['babel-jest', { configFile: false, presets: ['@babel/preset-typescript'] }] },
 });

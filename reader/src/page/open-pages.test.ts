@@ -1,4 +1,3 @@
-/** @jest-environment ./reader/src/test/environment.js */
 import * as fc from 'fast-check';
 import sharp from 'sharp';
 import { MOST_BYTES, ReaderRefusal } from '../refusal.ts';

@@ -1,4 +1,3 @@
-/** @jest-environment ./reader/src/test/environment.js */
 import { drawnPages } from '../../test/pictures.ts';
 import { randomFrom } from '../../test/random.ts';
 import { Sheet } from '../../test/sheet.ts';

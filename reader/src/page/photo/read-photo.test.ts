@@ -1,4 +1,3 @@
-/** @jest-environment ./reader/src/test/environment.js */
 import sharp from 'sharp';
 import { asImages, asPhotos } from '../../test/pictures.ts';
 import { randomFrom } from '../../test/random.ts';
